@@ -1,0 +1,85 @@
+/** Valibot schemas of the stored data. docs/storage.md describes the format. */
+import * as v from 'valibot';
+import { ACTIVITIES } from '../constants/activities';
+import { MUSIC_TRACKS } from '../content/clipNames';
+import { getCardId, ITEMS, KINDS_BY_CASE_MODE } from '../content/items';
+
+export const SCHEMA_VERSION = 1;
+export const MAX_PAINTING_COUNT = 100;
+export const CASE_MODES = Object.keys(KINDS_BY_CASE_MODE);
+
+const MAX_COORDINATE = 1000;
+const COORDINATES_PER_POINT = 2;
+
+const ItemIdSchema = v.picklist(ITEMS.map(item => item.id));
+const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+
+export const SettingsSchema = v.object({
+  musicOn: v.boolean(),
+  sfxOn: v.boolean(),
+  voiceOn: v.boolean(),
+  track: v.picklist(MUSIC_TRACKS),
+  caseMode: v.picklist(CASE_MODES),
+  schemaVersion: v.literal(SCHEMA_VERSION),
+});
+
+/** The play history of one item in one activity. */
+export const ProgressEntrySchema = v.pipe(
+  v.object({
+    itemId: ItemIdSchema,
+    activity: v.picklist(ACTIVITIES),
+    starred: v.boolean(),
+    completedAt: TimestampSchema,
+  }),
+  v.check(
+    ({ activity, itemId }) =>
+      activity !== 'look' || itemId === getCardId(itemId),
+    'The itemId of a look entry must be a card id.',
+  ),
+  v.check(
+    ({ activity, starred }) => activity !== 'match' || !starred,
+    'A match entry must not be starred, because matchStars counts its stars.',
+  ),
+);
+
+export const MatchStarsSchema = v.pipe(
+  v.number(),
+  v.safeInteger(),
+  v.minValue(0),
+);
+
+export const PaintingIdSchema = v.pipe(v.string(), v.uuid());
+
+/** One element of the painting index. It holds no strokes. */
+export const PaintingEntrySchema = v.object({
+  id: PaintingIdSchema,
+  itemId: ItemIdSchema,
+  createdAt: TimestampSchema,
+  thumbnailFileName: v.fallback(v.nullable(v.string()), null),
+});
+
+function isCoordinate(value) {
+  return Number.isInteger(value) && value >= 0 && value <= MAX_COORDINATE;
+}
+
+// v.array allocates a result per element, and a painting has up to 200,000.
+function isCoordinateArray(value) {
+  return (
+    Array.isArray(value) &&
+    value.length > 0 &&
+    value.length % COORDINATES_PER_POINT === 0 &&
+    value.every(isCoordinate)
+  );
+}
+
+/**
+ * `points` is [x0, y0, x1, y1, ...] and `width` has the same units. `color` is
+ * any '#RRGGBB', so stored strokes stay valid when CRAYON_COLORS changes.
+ */
+const StrokeSchema = v.object({
+  color: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
+  width: v.pipe(v.number(), v.gtValue(0), v.maxValue(MAX_COORDINATE)),
+  points: v.custom(isCoordinateArray),
+});
+
+export const StrokesSchema = v.pipe(v.array(StrokeSchema), v.nonEmpty());

@@ -1,0 +1,35 @@
+import { createPaintingRepository } from './paintingRepository';
+import { createPaintingStorage } from './paintingStorage';
+import { createProgressRepository } from './progressRepository';
+import { createRetryingWriter } from './retryingWriter';
+import { createSettingsRepository } from './settingsRepository';
+
+/**
+ * Loads and validates the stored data synchronously. `createId` returns a v4
+ * UUID and `getTimestamp` an ISO 8601 string. No repository method throws or
+ * rejects when storage fails.
+ */
+export function createRepositories({
+  settingsStore,
+  paintingStore,
+  thumbnailFiles,
+  createId,
+  getTimestamp,
+}) {
+  // One writer, so a write by either repository retries the other's values.
+  const writer = createRetryingWriter(settingsStore);
+
+  return {
+    settings: createSettingsRepository({ store: settingsStore, writer }),
+    progress: createProgressRepository({
+      store: settingsStore,
+      writer,
+      getTimestamp,
+    }),
+    paintings: createPaintingRepository({
+      storage: createPaintingStorage({ store: paintingStore, thumbnailFiles }),
+      createId,
+      getTimestamp,
+    }),
+  };
+}
