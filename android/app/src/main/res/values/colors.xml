@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#d9f0ff</color>
+</resources>
