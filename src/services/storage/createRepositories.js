@@ -16,8 +16,15 @@ export function createRepositories({
   createId,
   getTimestamp,
 }) {
-  // One writer, so a write by either repository retries the other's values.
+  // Shared, so that settings and progress retry each other's pending values.
   const writer = createRetryingWriter(settingsStore);
+  const paintings = createPaintingRepository({
+    storage: createPaintingStorage({ store: paintingStore, thumbnailFiles }),
+    createId,
+    getTimestamp,
+  });
+  // After a save or a deletion, the device probably has free space again.
+  paintings.subscribe(writer.retryPendingValues);
 
   return {
     settings: createSettingsRepository({ store: settingsStore, writer }),
@@ -26,10 +33,6 @@ export function createRepositories({
       writer,
       getTimestamp,
     }),
-    paintings: createPaintingRepository({
-      storage: createPaintingStorage({ store: paintingStore, thumbnailFiles }),
-      createId,
-      getTimestamp,
-    }),
+    paintings,
   };
 }

@@ -27,9 +27,7 @@ function createIndexEntry({ id, itemId, createdAt, thumbnailUri }) {
 /**
  * Reads and writes the painting index and each painting's content, which is
  * its thumbnail file and its strokes. No method throws or rejects.
- *
- * `thumbnailFiles` is `{ write(fileName, base64), remove(fileName), list(),
- * getUri(fileName) }`. The first three return promises, which can reject.
+ * src/adapters defines the interfaces of `store` and `thumbnailFiles`.
  */
 export function createPaintingStorage({ store, thumbnailFiles }) {
   function getThumbnailUri(paintingId) {
@@ -85,7 +83,7 @@ export function createPaintingStorage({ store, thumbnailFiles }) {
     try {
       await thumbnailFiles.remove(getFileName(paintingId));
     } catch {
-      // The file is absent, or it stays until deleteAllPaintings lists it.
+      // The file stays as an orphan until deleteAllPaintings lists it.
     }
     return removeValue(store, getStrokesKey(paintingId));
   }

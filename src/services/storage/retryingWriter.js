@@ -1,8 +1,9 @@
 import { writeValue } from './storedValues';
 
 /**
- * Returns `{ write(key, value) }`. The latest value of each key that `store`
- * rejected is retried after the next successful write to any key.
+ * Returns `{ write(key, value), retryPendingValues() }`. The latest value that
+ * `store` rejected for each key is pending until a retry stores it. Every
+ * successful write retries the pending values of the other keys.
  */
 export function createRetryingWriter(store) {
   const pendingValues = new Map();
@@ -16,6 +17,8 @@ export function createRetryingWriter(store) {
   }
 
   return {
+    retryPendingValues,
+
     write(key, value) {
       if (writeValue(store, key, value)) {
         pendingValues.delete(key);

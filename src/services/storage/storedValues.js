@@ -1,8 +1,6 @@
 /**
  * Validated JSON access to a Store. No function here throws.
- *
- * A Store is `{ get(key), set(key, string), remove(key) }`. `get` returns
- * undefined for a missing key, and `set` and `remove` throw on failure.
+ * src/adapters/mmkvStore.js defines the Store interface.
  */
 import * as v from 'valibot';
 
