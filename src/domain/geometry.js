@@ -1,4 +1,4 @@
-/** Plane geometry on { x, y } points. A polyline is a non-empty point array. */
+/** Plane geometry on { x, y } points. A polyline is an array of points. */
 
 export function getDistance(a, b) {
   const deltaX = b.x - a.x;

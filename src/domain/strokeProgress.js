@@ -1,10 +1,9 @@
 /**
- * Progress along one stroke. Distances are in box widths. A progress object has:
- * - progressIndex: the sample that the pointer has reached.
- * - coveredIndex: the last sample, in order, that has been within
- *   PATH_TOLERANCE of the pointer or was skipped. At least progressIndex.
- * - skippedCount: the samples passed while farther than PATH_TOLERANCE.
- * None of the three ever decreases.
+ * Progress along one stroke. Distances are in box widths. Its fields are:
+ * - progressIndex: the sample that the pointer has reached. Never decreases.
+ * - coveredIndex: every sample up to it has been within PATH_TOLERANCE of the
+ *   pointer or is in skippedIndexes. Never less than progressIndex.
+ * - skippedIndexes: the samples that the pointer has bypassed.
  */
 import {
   getDirection,
@@ -13,6 +12,7 @@ import {
   resamplePoints,
 } from './geometry';
 
+export const START_RADIUS = 0.15;
 export const PATH_TOLERANCE = 0.12;
 export const REQUIRED_COVERAGE = 0.85;
 
@@ -21,36 +21,42 @@ const SAMPLE_SPACING = 0.01;
 const MIN_DIRECTION_COSINE = 0.5;
 // In samples. Keeps a backward wobble on a retraced stem (b, h, m) from
 // jumping to the return pass.
-const MAX_ADVANCE_PER_STEP = 6;
+const MAX_ADVANCE_PER_STEP = 8;
 // PATH_TOLERANCE alone covers most of a short stroke, such as the bar of t.
 const MIN_TRAVERSED_FRACTION = 0.6;
 
 export const INITIAL_PROGRESS = {
   progressIndex: 0,
-  coveredIndex: 0,
-  skippedCount: 0,
+  // A stroke may begin anywhere within START_RADIUS without losing coverage.
+  coveredIndex: Math.round(START_RADIUS / SAMPLE_SPACING),
+  skippedIndexes: [],
 };
 
 /** Returns { x, y, tangent } every SAMPLE_SPACING along stroke.points. */
 export function sampleStroke(stroke) {
   const points = resamplePoints(stroke.points, SAMPLE_SPACING);
-  return points.map(({ x, y }, index) => {
-    const endIndex = Math.min(index + 1, points.length - 1);
-    const startIndex = Math.max(endIndex - 1, 0);
-    const tangent = getDirection(points[startIndex], points[endIndex]);
-    return { x, y, tangent };
+  const lastTangent = getDirection(points.at(-2) ?? points[0], points.at(-1));
+  return points.map((point, index) => {
+    const nextPoint = points[index + 1];
+    const tangent = nextPoint ? getDirection(point, nextPoint) : lastTangent;
+    return { x: point.x, y: point.y, tangent };
   });
+}
+
+export function isWithinTolerance(point, sample) {
+  return getDistance(point, sample) <= PATH_TOLERANCE;
 }
 
 function getRequiredCount(samples) {
   return Math.ceil(samples.length * REQUIRED_COVERAGE);
 }
 
-function extendCoverage(samples, coveredIndex, point) {
+/** Returns coveredIndex moved past the consecutive samples that point covers. */
+export function extendCoverage(samples, coveredIndex, point) {
   let nextIndex = coveredIndex + 1;
   while (
     nextIndex < samples.length &&
-    getDistance(point, samples[nextIndex]) <= PATH_TOLERANCE
+    isWithinTolerance(point, samples[nextIndex])
   ) {
     nextIndex++;
   }
@@ -58,8 +64,9 @@ function extendCoverage(samples, coveredIndex, point) {
 }
 
 /**
- * Returns the index in [firstIndex, lastIndex] of the nearest sample that is
- * within PATH_TOLERANCE of step.point and runs along step.direction, or null.
+ * A sample matches if it is within PATH_TOLERANCE of step.point and runs along
+ * step.direction. Returns the index of the nearest sample in the first run of
+ * matches in [firstIndex, lastIndex], or null if there is none.
  */
 function findMatchingIndex(samples, firstIndex, lastIndex, step) {
   let matchingIndex = null;
@@ -67,22 +74,35 @@ function findMatchingIndex(samples, firstIndex, lastIndex, step) {
   for (let index = firstIndex; index <= lastIndex; index++) {
     const sample = samples[index];
     const distance = getDistance(step.point, sample);
-    if (
+    const isNearerMatch =
       distance <= minDistance &&
-      getDotProduct(step.direction, sample.tangent) >= MIN_DIRECTION_COSINE
-    ) {
+      getDotProduct(step.direction, sample.tangent) >= MIN_DIRECTION_COSINE;
+    if (isNearerMatch) {
       matchingIndex = index;
       minDistance = distance;
+    } else if (matchingIndex !== null) {
+      break;
     }
   }
   return matchingIndex;
 }
 
+function appendIndexRange(indexes, firstIndex, lastIndex) {
+  if (lastIndex < firstIndex) {
+    return indexes;
+  }
+  const length = lastIndex - firstIndex + 1;
+  return indexes.concat(
+    Array.from({ length }, (_, offset) => firstIndex + offset),
+  );
+}
+
 /**
  * Applies one short pointer movement, step = { point, direction }. Returns the
- * next progress, and whether the step followed the stroke.
+ * next progress fields and isFollowing: whether step ran along the stroke.
  */
 export function advanceProgress(samples, progress, step) {
+  const { progressIndex, skippedIndexes } = progress;
   const coveredIndex = extendCoverage(
     samples,
     progress.coveredIndex,
@@ -90,25 +110,33 @@ export function advanceProgress(samples, progress, step) {
   );
   // Skipping is capped so that REQUIRED_COVERAGE always stays attainable.
   const skipAllowance =
-    samples.length - getRequiredCount(samples) - progress.skippedCount;
+    samples.length - getRequiredCount(samples) - skippedIndexes.length;
+  const lastIndex = Math.min(
+    coveredIndex + skipAllowance + 1,
+    samples.length - 1,
+  );
   const matchingIndex = findMatchingIndex(
     samples,
-    progress.progressIndex,
-    Math.min(coveredIndex + skipAllowance, samples.length - 1),
+    progressIndex,
+    lastIndex,
     step,
   );
-  const progressIndex = Math.min(
-    matchingIndex ?? progress.progressIndex,
-    progress.progressIndex + MAX_ADVANCE_PER_STEP,
+  const targetIndex = matchingIndex ?? progressIndex;
+  const bypassedIndexes = appendIndexRange(
+    skippedIndexes,
+    coveredIndex + 1,
+    targetIndex,
   );
-  const newlySkippedCount = Math.max(progressIndex - coveredIndex, 0);
   return {
+    progressIndex: Math.min(targetIndex, progressIndex + MAX_ADVANCE_PER_STEP),
+    coveredIndex:
+      targetIndex > coveredIndex
+        ? extendCoverage(samples, targetIndex, step.point)
+        : coveredIndex,
+    skippedIndexes: bypassedIndexes.filter(
+      index => !isWithinTolerance(step.point, samples[index]),
+    ),
     isFollowing: matchingIndex !== null,
-    progress: {
-      progressIndex,
-      coveredIndex: coveredIndex + newlySkippedCount,
-      skippedCount: progress.skippedCount + newlySkippedCount,
-    },
   };
 }
 
@@ -117,10 +145,10 @@ export function advanceProgress(samples, progress, step) {
  * so that a stroke does not finish early under a pointer that still draws it.
  */
 export function isStrokeComplete(samples, progress, { isFollowing }) {
-  const { progressIndex, coveredIndex, skippedCount } = progress;
+  const { progressIndex, coveredIndex, skippedIndexes } = progress;
   const lastCountedIndex = isFollowing ? progressIndex : coveredIndex;
   return (
-    lastCountedIndex + 1 - skippedCount >= getRequiredCount(samples) &&
+    lastCountedIndex + 1 - skippedIndexes.length >= getRequiredCount(samples) &&
     progressIndex >= samples.length * MIN_TRAVERSED_FRACTION
   );
 }

@@ -11,19 +11,21 @@
 import { getDirection, getDistance, interpolatePoints } from './geometry';
 import {
   advanceProgress,
+  extendCoverage,
   INITIAL_PROGRESS,
   isStrokeComplete,
+  isWithinTolerance,
   PATH_TOLERANCE,
   REQUIRED_COVERAGE,
   sampleStroke,
+  START_RADIUS,
 } from './strokeProgress';
 
-export { PATH_TOLERANCE, REQUIRED_COVERAGE };
-export const START_RADIUS = 0.15;
+export { PATH_TOLERANCE, REQUIRED_COVERAGE, START_RADIUS };
 
 // A shorter move has no reliable direction and is deferred. A longer one is
 // split, so that a fast swipe matches like a slow one.
-const STEP_LENGTH = 0.02;
+const STEP_LENGTH = 0.025;
 
 const NO_CONTACT = { contactPoint: null, isContactActive: false };
 
@@ -62,15 +64,17 @@ function startContact(state, point) {
   const samples = getCurrentSamples(state);
   const idleState = { ...state, ...NO_CONTACT };
   if (isDot(samples)) {
-    const isOnDot = getDistance(point, samples[0]) <= PATH_TOLERANCE;
+    const isOnDot = isWithinTolerance(point, samples[0]);
     return isOnDot ? finishStroke(idleState) : idleState;
   }
   const isNearTracedPart = samples
     .slice(0, state.progressIndex + 1)
     .some(sample => getDistance(point, sample) <= START_RADIUS);
-  return isNearTracedPart
-    ? { ...state, contactPoint: point, isContactActive: true }
-    : idleState;
+  if (!isNearTracedPart) {
+    return idleState;
+  }
+  const coveredIndex = extendCoverage(samples, state.coveredIndex, point);
+  return { ...state, coveredIndex, contactPoint: point, isContactActive: true };
 }
 
 function applyStep(state, step) {
@@ -82,9 +86,17 @@ function applyStep(state, step) {
   if (!isContactActive) {
     return { ...state, contactPoint };
   }
-  const { progress, isFollowing } = advanceProgress(samples, state, step);
-  const nextState = { ...state, ...progress, contactPoint, isContactActive };
-  return isStrokeComplete(samples, progress, { isFollowing })
+  const { progressIndex, coveredIndex, skippedIndexes, isFollowing } =
+    advanceProgress(samples, state, step);
+  const nextState = {
+    ...state,
+    progressIndex,
+    coveredIndex,
+    skippedIndexes,
+    contactPoint,
+    isContactActive,
+  };
+  return isStrokeComplete(samples, nextState, { isFollowing })
     ? finishStroke(nextState)
     : nextState;
 }
