@@ -53,6 +53,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   ignorePatterns: ['/build/', '/android/', '/ios/', '!.*.js'],
   settings: {
     'import/extensions': ['.js', '.jsx', '.mjs'],

@@ -18,7 +18,7 @@ export const COLORS = {
     faint: '#D5DAE0',
   },
   hill: { far: '#C5EBA8', near: '#9EDB84', shade: '#86CC6C' },
-  guide: { fill: '#EEF8FF', outline: '#B3DDF8' },
+  guide: { fill: '#EEF8FF', outline: '#B3DDF8', trail: '#6FC3F7' },
   cream: '#FFFBF2',
   white: '#FFFFFF',
   transparent: 'transparent',
@@ -41,10 +41,16 @@ export const FONTS = {
   body: 'RedditSans-Medium',
 };
 
-export const RADII = { group: 24, tile: 30, card: 40 };
+export const RADII = { group: 24, tile: 30, card: 40, pill: 999 };
+
+/** Corner radius of a square tile, as a share of its width. */
+export const TILE_RADIUS_RATIO = 0.27;
 
 export const CARD_SHADOW = { boxShadow: '0 6px 16px rgba(35, 48, 59, 0.1)' };
+
+export const DISABLED_STYLE = { opacity: 0.4 };
 
 /** Lengths in dp. */
 export const MIN_TARGET_SIZE = 64;
 export const BUTTON_EDGE_HEIGHT = 5;
+export const PILL_BUTTON_SIZE = { width: 200, height: 100 };

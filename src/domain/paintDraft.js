@@ -1,0 +1,193 @@
+import clipPolyline from 'lineclip';
+import { COLORS, CRAYON_COLORS } from '../constants/tokens';
+import { getDistance, getDistanceToPolyline, resamplePoints } from './geometry';
+import { BOX_UNITS, getGlyph, OUTLINE_LIMB_WIDTH } from './glyphGeometry';
+
+export const ERASER = 'eraser';
+
+const CRAYON_WIDTH = 100;
+const ERASER_WIDTH = 140;
+const MIN_POINT_SPACING = 20;
+// A move redraws one stroke and a finished stroke redraws one layer, so these
+// two limits bound the cost of each however long the child paints.
+const MAX_STROKE_POINT_COUNT = 200;
+const MAX_LAYER_POINT_COUNT = 5000;
+const MAX_POINT_COUNT = 100_000;
+// Paint must reach this far into the letter to show beside the outline.
+const MIN_VISIBLE_OVERLAP = 15;
+const BOX_BOUNDS = [0, 0, BOX_UNITS, BOX_UNITS];
+
+/**
+ * An unsaved painting. A stroke is { color, width, points: [x0, y0, x1, ...] }
+ * in integer box units, and a layer is { strokes, pointCount }.
+ */
+export const EMPTY_DRAFT = {
+  layers: [],
+  liveStroke: null,
+  // The finger's last recorded position, which can be outside the box.
+  pointer: null,
+  pointCount: 0,
+  // True once a crayon has touched the letter.
+  hasPaint: false,
+  // The draft that Undo restores.
+  clearedDraft: null,
+  isSaving: false,
+};
+
+export const isDraftFull = draft => draft.pointCount >= MAX_POINT_COUNT;
+
+function appendStroke(layers, stroke) {
+  const strokePointCount = stroke.points.length / 2;
+  const topLayer = layers.at(-1);
+  if (!topLayer || topLayer.pointCount >= MAX_LAYER_POINT_COUNT) {
+    return [...layers, { strokes: [stroke], pointCount: strokePointCount }];
+  }
+  const strokes = [...topLayer.strokes, stroke];
+  const pointCount = topLayer.pointCount + strokePointCount;
+  return [...layers.slice(0, -1), { strokes, pointCount }];
+}
+
+function finishStroke(draft) {
+  if (!draft.liveStroke) {
+    return draft;
+  }
+  return {
+    ...draft,
+    layers: appendStroke(draft.layers, draft.liveStroke),
+    liveStroke: null,
+  };
+}
+
+export function getDraftStrokes(draft) {
+  return finishStroke(draft).layers.flatMap(layer => layer.strokes);
+}
+
+function createStroke(tool, points) {
+  // The eraser paints the letter's fill colour, which needs no SVG mask.
+  return tool === ERASER
+    ? { color: COLORS.white, width: ERASER_WIDTH, points }
+    : { color: CRAYON_COLORS[tool], width: CRAYON_WIDTH, points };
+}
+
+function canExtendStroke({ color, points }, nextStroke) {
+  return (
+    color === nextStroke.color &&
+    points.length < 2 * MAX_STROKE_POINT_COUNT &&
+    points.at(-2) === nextStroke.points[0] &&
+    points.at(-1) === nextStroke.points[1]
+  );
+}
+
+/** Joins `stroke` to the live stroke if it continues it, or else replaces it. */
+function addStroke(draft, stroke) {
+  const { liveStroke, pointCount } = draft;
+  if (liveStroke && canExtendStroke(liveStroke, stroke)) {
+    const points = liveStroke.points.concat(stroke.points.slice(2));
+    return {
+      ...draft,
+      liveStroke: { ...liveStroke, points },
+      pointCount: pointCount + 1,
+    };
+  }
+  return {
+    ...finishStroke(draft),
+    liveStroke: stroke,
+    pointCount: pointCount + stroke.points.length / 2,
+  };
+}
+
+/** Returns the part of a segment inside the box: two points, one point or none. */
+function clipSegment(start, end) {
+  const segment = [start, end].map(({ x, y }) => [x, y]);
+  const [clippedSegment] = clipPolyline(segment, BOX_BOUNDS);
+  if (!clippedSegment) {
+    return [];
+  }
+  const points = clippedSegment.map(([x, y]) => ({
+    x: Math.round(x),
+    y: Math.round(y),
+  }));
+  return getDistance(points[0], points.at(-1)) < MIN_POINT_SPACING
+    ? [points.at(-1)]
+    : points;
+}
+
+function isTouchingGlyph(points, itemId) {
+  const maxDistance =
+    (OUTLINE_LIMB_WIDTH + CRAYON_WIDTH) / 2 - MIN_VISIBLE_OVERLAP;
+  return resamplePoints(points, MIN_POINT_SPACING).some(({ x, y }) => {
+    const boxPoint = { x: x / BOX_UNITS, y: y / BOX_UNITS };
+    return getGlyph(itemId).strokes.some(
+      stroke =>
+        getDistanceToPolyline(boxPoint, stroke.points) * BOX_UNITS <=
+        maxDistance,
+    );
+  });
+}
+
+function paintSegment(draft, start, end, { tool, itemId }) {
+  const points = clipSegment(start, end);
+  if (points.length === 0) {
+    return { ...draft, pointer: end };
+  }
+  const stroke = createStroke(
+    tool,
+    points.flatMap(({ x, y }) => [x, y]),
+  );
+  const nextDraft = { ...addStroke(draft, stroke), pointer: end };
+
+  const needsHitTest =
+    tool !== ERASER && (!draft.hasPaint || draft.clearedDraft);
+  if (needsHitTest && isTouchingGlyph(points, itemId)) {
+    const isDrag = points.length > 1;
+    return {
+      ...nextDraft,
+      hasPaint: true,
+      clearedDraft: isDrag ? null : draft.clearedDraft,
+    };
+  }
+  return nextDraft;
+}
+
+/**
+ * Applies a pointer event { type, x, y }, with x and y in the 0-1 box.
+ * `context` is { tool, itemId }, where tool is a crayon name or ERASER.
+ */
+export function applyPaintEvent(draft, { type, x, y }, context) {
+  if (type === 'up') {
+    return { ...finishStroke(draft), pointer: null };
+  }
+  // A NaN in an SVG path throws natively on Android.
+  if (draft.isSaving || isDraftFull(draft) || !Number.isFinite(x + y)) {
+    return draft;
+  }
+  const point = { x: Math.round(x * BOX_UNITS), y: Math.round(y * BOX_UNITS) };
+  if (type === 'down') {
+    return paintSegment(finishStroke(draft), point, point, context);
+  }
+  if (!draft.pointer || getDistance(draft.pointer, point) < MIN_POINT_SPACING) {
+    return draft;
+  }
+  return paintSegment(draft, draft.pointer, point, context);
+}
+
+export function clearDraft(draft) {
+  if (draft.isSaving) {
+    return draft;
+  }
+  return { ...EMPTY_DRAFT, clearedDraft: finishStroke(draft) };
+}
+
+/** Restores the cleared paint beneath anything painted since. */
+export function undoClear(draft) {
+  const { clearedDraft } = draft;
+  if (draft.isSaving || !clearedDraft) {
+    return draft;
+  }
+  return {
+    ...EMPTY_DRAFT,
+    layers: getDraftStrokes(draft).reduce(appendStroke, clearedDraft.layers),
+    pointCount: clearedDraft.pointCount + draft.pointCount,
+    hasPaint: clearedDraft.hasPaint || draft.hasPaint,
+  };
+}
