@@ -1,0 +1,20 @@
+import { getObjectFrames } from '../domain/objectGrid';
+import Frame from './Frame';
+import Picture from './Picture';
+
+const PICTURE_RATIO = 0.9;
+
+/** A letter's picture, or as many objects as a number counts, fitted to `rect`. */
+const ItemPicture = ({ item, rect }) =>
+  getObjectFrames(rect, item.count ?? 1).map((frame, index) => (
+    <Frame
+      key={index}
+      rect={frame}
+      className="items-center justify-center"
+      testID="item-picture"
+    >
+      <Picture name={item.pictureAsset} size={frame.width * PICTURE_RATIO} />
+    </Frame>
+  ));
+
+export default ItemPicture;

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
+import { SPRING } from '../../constants/motion';
+import AnimatedFrame from './AnimatedFrame';
+
+const STAGGER_INTERVAL = 40;
+
+/** A frame that springs to full size on mount, after `index` siblings. */
+const ScaleIn = ({ rect, index = 0, transformOrigin = 'center', children }) => {
+  const scale = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
+
+  useEffect(() => {
+    scale.set(withDelay(index * STAGGER_INTERVAL, withSpring(1, SPRING)));
+  }, [index, scale]);
+
+  return (
+    <AnimatedFrame rect={rect} style={[{ transformOrigin }, style]}>
+      {children}
+    </AnimatedFrame>
+  );
+};
+
+export default ScaleIn;

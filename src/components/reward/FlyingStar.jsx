@@ -1,0 +1,47 @@
+import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { STAR_FLIGHT_DURATION } from '../../constants/motion';
+import { ALIGN, alignSquare, fitSquare, getCenter } from '../../domain/rect';
+import { useTimeline } from '../../hooks/useTimeline';
+import AnimatedFrame from '../motion/AnimatedFrame';
+import Picture from '../Picture';
+
+// Shares of the duration: the star grows, holds still, then flies.
+const GROWN_AT = 0.2;
+const DEPARTS_AT = 0.5;
+
+const FlyingStar = ({ card, starCounter }) => {
+  const progress = useTimeline(STAR_FLIGHT_DURATION);
+  const size = 2 * starCounter.height;
+  const rect = alignSquare(card, size, ALIGN.topLeft);
+  const start = getCenter(rect);
+  const end = getCenter(fitSquare(starCounter, ALIGN.left));
+
+  const style = useAnimatedStyle(() => {
+    const time = progress.get();
+    const flight = interpolate(time, [DEPARTS_AT, 1], [0, 1], 'clamp') ** 2;
+    const arcHeight = (size / 3) * Math.sin(Math.PI * flight);
+    return {
+      opacity: time < 1 ? 1 : 0,
+      transform: [
+        { translateX: (end.x - start.x) * flight },
+        { translateY: (end.y - start.y) * flight - arcHeight },
+        {
+          scale: interpolate(
+            time,
+            [0, GROWN_AT, DEPARTS_AT, 1],
+            [0, 1.1, 1, 0.3],
+          ),
+        },
+        { rotate: `${144 * flight}deg` },
+      ],
+    };
+  });
+
+  return (
+    <AnimatedFrame rect={rect} style={style} testID="flying-star">
+      <Picture name="star" size={size} />
+    </AnimatedFrame>
+  );
+};
+
+export default FlyingStar;

@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { HOLD_TEXT_FADE_DURATION } from '../constants/motion';
+import { useServices } from '../context/ServicesContext';
+import { getActivationProps } from './accessibility';
+import { useInterruption } from './useInterruption';
+import { useTimeout } from './useTimeout';
+
+const HOLD_DURATION = 3000;
+const MAX_HOLD_DRIFT = 50;
+const FILL_TIMING = {
+  duration: HOLD_DURATION,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
+
+/**
+ * The 3-second hold that guards every grown-up action. It needs the only finger
+ * on the screen. A screen reader's activation starts or cancels a countdown of
+ * the same length. `holdProgress` is for display and never authorises anything.
+ */
+export function useHold({ label, isDisabled = false, onComplete }) {
+  const { t } = useTranslation();
+  const { touchMonitor } = useServices();
+  // 'touch', 'screenReader', or null when idle.
+  const [inputSource, setInputSource] = useState(null);
+  const [isInstructionVisible, setIsInstructionVisible] = useState(false);
+  const holdProgress = useSharedValue(0);
+  const isHolding = inputSource !== null;
+
+  const startHold = source => {
+    setInputSource(source);
+    setIsInstructionVisible(true);
+    holdProgress.set(withTiming(1, FILL_TIMING));
+  };
+
+  const resetHold = () => {
+    setInputSource(null);
+    holdProgress.set(0);
+  };
+
+  const completeHold = () => {
+    if (isHolding) {
+      resetHold();
+      setIsInstructionVisible(false);
+      onComplete();
+    }
+  };
+
+  const handleTouchDown = () => {
+    touchMonitor.reportGesture();
+    if (touchMonitor.getFingerCount() <= 1) {
+      startHold('touch');
+    }
+  };
+
+  const toggleCountdown = () => {
+    if (isHolding || isDisabled) {
+      resetHold();
+    } else {
+      startHold('screenReader');
+    }
+  };
+
+  const onTouch = useEffectEvent(({ isGesture }) => {
+    if (isGesture || touchMonitor.getFingerCount() > 1) {
+      resetHold();
+    }
+  });
+  useEffect(
+    () => touchMonitor.subscribe(touch => onTouch(touch)),
+    [touchMonitor],
+  );
+  useInterruption(resetHold);
+  useTimeout(
+    completeHold,
+    inputSource === 'screenReader' ? HOLD_DURATION : null,
+  );
+  useTimeout(
+    () => setIsInstructionVisible(false),
+    isInstructionVisible && !isHolding ? HOLD_TEXT_FADE_DURATION : null,
+  );
+
+  const gesture = Gesture.LongPress()
+    .runOnJS(true)
+    .withTestId(label)
+    .enabled(!isDisabled)
+    .minDuration(HOLD_DURATION)
+    .maxDistance(MAX_HOLD_DRIFT)
+    .shouldCancelWhenOutside(false)
+    .onBegin(handleTouchDown)
+    .onStart(completeHold)
+    .onFinalize(resetHold);
+
+  const accessibilityProps = {
+    ...getActivationProps(toggleCountdown),
+    role: 'button',
+    'aria-label': label,
+    'aria-disabled': isDisabled,
+    'aria-busy': isHolding,
+    accessibilityHint: t('common.holdHint'),
+  };
+
+  return {
+    gesture,
+    holdProgress,
+    isHolding,
+    isInstructionVisible,
+    accessibilityProps,
+  };
+}
