@@ -1,0 +1,54 @@
+import './global.css';
+import './src/localization/i18n';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppState, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ServicesContext } from './src/context/ServicesContext';
+import ErrorScreen from './src/screens/error/ErrorScreen';
+import RootStack from './src/stacks/RootStack';
+
+/** `services` comes from createServices, which has loaded the stored data. */
+const App = ({ services }) => {
+  const { appActivity, audio, hideSplash, touchMonitor } = services;
+
+  useEffect(() => {
+    hideSplash();
+    // Services outlive App when Android recreates a backgrounded activity.
+    appActivity.setSnapshot(AppState.currentState !== 'background');
+    audio.updateMusic();
+    const subscription = AppState.addEventListener('change', appState =>
+      appActivity.setSnapshot(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, [appActivity, audio, hideSplash]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        testID="safe-area"
+      >
+        <ServicesContext value={services}>
+          <View
+            className="flex-1"
+            testID="touch-surface"
+            onTouchStart={touchMonitor.reportTouchStart}
+            onTouchEnd={touchMonitor.reportTouchEnd}
+            onTouchCancel={touchMonitor.reportTouchEnd}
+          >
+            <ErrorBoundary FallbackComponent={ErrorScreen}>
+              <RootStack />
+            </ErrorBoundary>
+          </View>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,73 @@
+import { MIN_TARGET_SIZE } from '../../constants/tokens';
+import {
+  ALIGN,
+  alignRect,
+  alignSquare,
+  clamp,
+  fitSquare,
+  FLEX,
+  insetRect,
+  splitGrid,
+  splitRows,
+} from '../../domain/rect';
+
+const TILE_ASPECT_RATIO = 1.18;
+const MIN_GROUND_HEIGHT = 88;
+const WORDMARK_ROW_HEIGHT = 56;
+// A portrait screen with this much height to spare gives the wordmark a row.
+const WORDMARK_ROW_THRESHOLD = 220;
+
+function getTileGridHeight({ body, spacing }, { columnCount, rowCount }) {
+  const tileWidth = (body.width - spacing * (columnCount - 1)) / columnCount;
+  return rowCount * tileWidth * TILE_ASPECT_RATIO + spacing * (rowCount - 1);
+}
+
+function splitBody(viewport, grid) {
+  const { body, header, scale, spacing, starCounter } = viewport;
+  const minGroundHeight = Math.max(MIN_GROUND_HEIGHT * scale, body.height / 4);
+  const tilesHeight = Math.min(
+    getTileGridHeight(viewport, grid),
+    body.height - minGroundHeight - spacing,
+  );
+
+  if (body.height - tilesHeight >= WORDMARK_ROW_THRESHOLD * scale) {
+    const [row, ...otherRows] = splitRows(
+      body,
+      [WORDMARK_ROW_HEIGHT * scale, tilesHeight, FLEX],
+      spacing,
+    );
+    const wordmark = {
+      ...row,
+      top: row.top - spacing,
+      height: row.height + spacing,
+    };
+    return [wordmark, ...otherRows];
+  }
+  const wordmark = insetRect(header, starCounter.width, 0);
+  return [wordmark, ...splitRows(body, [tilesHeight, FLEX], spacing)];
+}
+
+export function getHomeLayout(viewport) {
+  const { header, isLandscape, scale, spacing, starCounter } = viewport;
+  const grid = isLandscape
+    ? { columnCount: 4, rowCount: 1 }
+    : { columnCount: 2, rowCount: 2 };
+  const [wordmark, tiles, ground] = splitBody(viewport, grid);
+  const mascotSize = Math.min(ground.height, ground.width * 0.42);
+  const galleryButtonSize = clamp(
+    ground.height * 0.7,
+    MIN_TARGET_SIZE + 8,
+    88 * scale,
+  );
+
+  return {
+    starCounter: alignRect(header, starCounter, ALIGN.left),
+    gateButton: fitSquare(header, ALIGN.right),
+    wordmark,
+    tiles: splitGrid(tiles, grid, spacing),
+    ground,
+    horizonY: ground.top - spacing,
+    mascot: alignSquare(ground, mascotSize, ALIGN.bottomLeft),
+    galleryButton: alignSquare(ground, galleryButtonSize, ALIGN.bottomRight),
+  };
+}

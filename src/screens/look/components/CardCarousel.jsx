@@ -1,0 +1,85 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
+import { Carousel } from 'react-native-reanimated-carousel';
+import Card from '../../../components/Card';
+import Frame from '../../../components/Frame';
+import { CARD_ITEMS } from '../../../content/items';
+import { createCardState } from '../../../domain/lookCard';
+import { getLocalRect } from '../../../domain/rect';
+import LetterCard from './LetterCard';
+import NumberCard from './NumberCard';
+
+const SLIDE_ANIMATION = { type: 'timing', duration: 300 };
+const CARD_PITCH_RATIO = 1.06;
+// Beyond the drift that a tap allows, so that a wobbly tap is not a swipe.
+const SWIPE_THRESHOLD = 24;
+
+const configureSwipe = gesture =>
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+
+/** The 36 cards in a loop. A card is selected once it is the nearest to the centre. */
+const CardCarousel = ({
+  ref,
+  rect,
+  activeCard,
+  onSelectItem,
+  onRestart,
+  onCountObject,
+}) => {
+  const { width, height } = rect;
+  const [initialIndex] = useState(CARD_ITEMS.indexOf(activeCard.item));
+
+  const animateCard = useCallback(
+    offset => {
+      'worklet';
+      return {
+        opacity: interpolate(Math.abs(offset), [0.6, 1], [1, 0], 'clamp'),
+        transform: [{ translateX: offset * width * CARD_PITCH_RATIO }],
+      };
+    },
+    [width],
+  );
+
+  const renderCard = ({ item }) => {
+    const isActive = item === activeCard.item;
+    const CardContent = item.kind === 'number' ? NumberCard : LetterCard;
+    return (
+      <Card rect={getLocalRect(rect)} style={!isActive && styles.inactiveCard}>
+        <CardContent
+          card={isActive ? activeCard : createCardState(item)}
+          rect={getLocalRect(rect)}
+          onRestart={onRestart}
+          onCountObject={onCountObject}
+        />
+      </Card>
+    );
+  };
+
+  return (
+    <Frame rect={rect}>
+      <Carousel
+        ref={ref}
+        data={CARD_ITEMS}
+        defaultIndex={initialIndex}
+        loop
+        renderWindowSize={2}
+        style={[styles.carousel, { width, height }]}
+        animation={SLIDE_ANIMATION}
+        itemAnimation={animateCard}
+        renderItem={renderCard}
+        onConfigurePanGesture={configureSwipe}
+        onProgressChange={page =>
+          onSelectItem(CARD_ITEMS.at(Math.round(page) % CARD_ITEMS.length))
+        }
+      />
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  carousel: { overflow: 'visible' },
+  inactiveCard: { pointerEvents: 'none' },
+});
+
+export default CardCarousel;

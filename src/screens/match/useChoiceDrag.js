@@ -1,0 +1,135 @@
+import { useEffect, useEffectEvent } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SPRING } from '../../constants/motion';
+import { useServices } from '../../context/ServicesContext';
+import { containsPoint, getCenter } from '../../domain/rect';
+import { useObservable } from '../../hooks/useObservable';
+
+const AT_SLOT = { x: 0, y: 0 };
+const MAX_TAP_DISTANCE = 20;
+const LIFT_SCALE = 0.12;
+const LIFT_ANGLE = 7;
+const WIGGLE_ANGLES = [-14, 14, -10, 10, 0];
+const WIGGLE_STEP_DURATION = 70;
+
+/** Moves a choice on the UI thread, and reports its pick-up, tap and drop. */
+export function useChoiceDrag({
+  slot,
+  layout: { card, socket },
+  isTargetHovered,
+  isAnswer,
+  isSolved,
+  onPickUp,
+  onTap,
+  onDrop,
+}) {
+  const { appActivity, touchMonitor } = useServices();
+  const isAppActive = useObservable(appActivity);
+  const offset = useSharedValue(AT_SLOT);
+  const isHeld = useSharedValue(false);
+  const lift = useSharedValue(0);
+  const wiggleAngle = useSharedValue(0);
+  const slotCenter = getCenter(slot);
+  const socketX = socket.left - slot.left;
+  const socketY = socket.top - slot.top;
+  const isPlaced = isAnswer && isSolved;
+
+  const isOverTarget = ({ translationX, translationY }) => {
+    'worklet';
+    return containsPoint(card, {
+      x: slotCenter.x + translationX,
+      y: slotCenter.y + translationY,
+    });
+  };
+
+  const releaseChoice = () => {
+    'worklet';
+    isHeld.set(false);
+    isTargetHovered.set(false);
+    lift.set(withSpring(0, SPRING));
+  };
+
+  const handlePickUp = () => {
+    touchMonitor.reportGesture();
+    onPickUp();
+  };
+
+  const dropOnTarget = () => {
+    if (!isAnswer) {
+      const steps = WIGGLE_ANGLES.map(angle =>
+        withTiming(angle, { duration: WIGGLE_STEP_DURATION }),
+      );
+      wiggleAngle.set(withSequence(...steps));
+      offset.set(
+        withDelay(
+          steps.length * WIGGLE_STEP_DURATION,
+          withSpring(AT_SLOT, SPRING),
+        ),
+      );
+    }
+    onDrop();
+  };
+
+  // Solving the round, rotating and backgrounding each end any drag.
+  const onSettle = useEffectEvent(restingOffset => {
+    releaseChoice();
+    offset.set(withSpring(restingOffset, SPRING));
+  });
+  useEffect(() => {
+    onSettle(isPlaced ? { x: socketX, y: socketY } : AT_SLOT);
+  }, [isAppActive, isPlaced, isSolved, socketX, socketY]);
+
+  const gesture = Gesture.Pan()
+    .enabled(!isSolved)
+    .minDistance(0)
+    .onBegin(() => {
+      isHeld.set(true);
+      lift.set(withSpring(1, SPRING));
+      scheduleOnRN(handlePickUp);
+    })
+    .onUpdate(event => {
+      if (isHeld.get()) {
+        offset.set({ x: event.translationX, y: event.translationY });
+        isTargetHovered.set(isOverTarget(event));
+      }
+    })
+    .onFinalize((event, isReleased) => {
+      if (!isHeld.get()) {
+        return;
+      }
+      releaseChoice();
+      if (isReleased && isOverTarget(event)) {
+        scheduleOnRN(dropOnTarget);
+        return;
+      }
+      offset.set(withSpring(AT_SLOT, SPRING));
+      if (
+        Math.hypot(event.translationX, event.translationY) <= MAX_TAP_DISTANCE
+      ) {
+        scheduleOnRN(onTap);
+      }
+    });
+
+  const dragStyle = useAnimatedStyle(() => ({
+    zIndex: isHeld.get() ? 1 : 0,
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: 1 + LIFT_SCALE * lift.get() },
+      {
+        rotate: `${(LIFT_ANGLE * lift.get() + wiggleAngle.get()).toFixed(2)}deg`,
+      },
+    ],
+  }));
+
+  return { gesture, dragStyle, dropOnTarget };
+}

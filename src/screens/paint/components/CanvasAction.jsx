@@ -1,0 +1,66 @@
+import { faFile } from '@fortawesome/free-solid-svg-icons/faFile';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Picture from '../../../components/Picture';
+import { ROUTES } from '../../../constants/routes';
+import { COLORS } from '../../../constants/tokens';
+import { clearDraft, undoClear } from '../../../domain/paintDraft';
+import { getShortSide } from '../../../domain/rect';
+import { useObservable } from '../../../hooks/useObservable';
+import Swatch from './Swatch';
+
+const CLEAR = {
+  icon: faFile,
+  labelKey: 'paint.clear',
+  updateDraft: clearDraft,
+};
+const UNDO = {
+  icon: faRotateLeft,
+  labelKey: 'paint.undo',
+  updateDraft: undoClear,
+};
+
+/** The palette's last cell: Clear, Undo after a clear, or Gallery after a save. */
+const CanvasAction = ({ rect, draft, isSaved }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canUndo = useObservable(
+    draft,
+    snapshot => snapshot.clearedDraft !== null,
+  );
+  const isEmpty = useObservable(draft, snapshot => snapshot.pointCount === 0);
+  const size = getShortSide(rect);
+
+  if (isSaved) {
+    return (
+      <Swatch
+        rect={rect}
+        color={COLORS.pink.base}
+        label={t('common.gallery')}
+        onPress={() => navigation.navigate(ROUTES.gallery)}
+      >
+        <Picture name="gallery" size={size * 0.6} />
+      </Swatch>
+    );
+  }
+
+  const { icon, labelKey, updateDraft } = canUndo ? UNDO : CLEAR;
+  return (
+    <Swatch
+      rect={rect}
+      label={t(labelKey)}
+      isDisabled={isEmpty && !canUndo}
+      onPress={() => draft.setSnapshot(updateDraft(draft.getSnapshot()))}
+    >
+      <FontAwesomeIcon
+        icon={icon}
+        size={size * 0.44}
+        color={COLORS.ink.DEFAULT}
+      />
+    </Swatch>
+  );
+};
+
+export default CanvasAction;

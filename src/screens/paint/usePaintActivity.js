@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import {
+  PAINT_TOOL_CLIPS,
+  PRAISE_CLIPS,
+  PROMPT_CLIPS,
+} from '../../content/clipNames';
+import { useServices } from '../../context/ServicesContext';
+import {
+  applyPaintEvent,
+  EMPTY_DRAFT,
+  getDraftStrokes,
+  isDraftFull,
+} from '../../domain/paintDraft';
+import { useCelebration } from '../../hooks/useCelebration';
+import { useIdleHint } from '../../hooks/useIdleHint';
+import { useObservable } from '../../hooks/useObservable';
+
+/**
+ * `draft` is an observable that outlives the screen. `lastSave` is
+ * { isSaved, strokes } from a tap on the tick until the next stroke.
+ */
+export function usePaintActivity(item) {
+  const { audio, captureThumbnail, paintDrafts, paintings, progress } =
+    useServices();
+  const draft = paintDrafts.get(item.id);
+  const hasPaint = useObservable(draft, snapshot => snapshot.hasPaint);
+  const canvasRef = useRef(null);
+  const [tool, setTool] = useState('red');
+  const [lastSave, setLastSave] = useState(null);
+
+  const { celebration, startCelebration } = useCelebration();
+  const { isHintVisible, showHint } = useIdleHint({
+    clipName: hasPaint ? PROMPT_CLIPS.tapTick : PROMPT_CLIPS.paintGlyph,
+    isEnabled: !celebration,
+  });
+
+  useEffect(() => {
+    audio.playSpeech([item.nameAudio, PROMPT_CLIPS.paintGlyph]);
+  }, [audio, item]);
+
+  const selectTool = selectedTool => {
+    setTool(selectedTool);
+    audio.playSpeech([PAINT_TOOL_CLIPS[selectedTool]]);
+  };
+
+  const handlePointerEvent = event => {
+    draft.setSnapshot(
+      applyPaintEvent(draft.getSnapshot(), event, { tool, itemId: item.id }),
+    );
+    if (event.type === 'down') {
+      setLastSave(null);
+    }
+    if (event.type === 'up' && isDraftFull(draft.getSnapshot())) {
+      showHint();
+    }
+  };
+
+  const savePainting = async () => {
+    if (draft.getSnapshot().isSaving) {
+      return;
+    }
+    audio.stopSpeech();
+    draft.setSnapshot({ ...draft.getSnapshot(), isSaving: true });
+    const strokes = getDraftStrokes(draft.getSnapshot());
+    // Without a thumbnail, the Gallery draws the strokes.
+    const thumbnailBase64 = await captureThumbnail(canvasRef).catch(() => null);
+    const isSaved = await paintings.savePainting({
+      itemId: item.id,
+      strokes,
+      thumbnailBase64,
+    });
+
+    draft.setSnapshot(
+      isSaved ? EMPTY_DRAFT : { ...draft.getSnapshot(), isSaving: false },
+    );
+    setLastSave({ isSaved, strokes });
+    startCelebration({
+      isStarEarned: progress.awardStar(item.id, 'paint'),
+      praiseClips: [PRAISE_CLIPS.paint, item.nameAudio],
+    });
+  };
+
+  return {
+    draft,
+    canvasRef,
+    tool,
+    hasPaint,
+    lastSave,
+    celebration,
+    isHintVisible,
+    selectTool,
+    handlePointerEvent,
+    savePainting,
+  };
+}

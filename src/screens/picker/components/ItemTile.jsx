@@ -1,0 +1,84 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Frame from '../../../components/Frame';
+import Glyph from '../../../components/Glyph';
+import RaisedButton from '../../../components/RaisedButton';
+import { COLORS, TILE_RADIUS_RATIO } from '../../../constants/tokens';
+import { fitCapHeight } from '../../../domain/glyphGeometry';
+import { createSquareAt } from '../../../domain/rect';
+
+const GLYPH_PALETTES = [
+  COLORS.red,
+  COLORS.orange,
+  COLORS.green,
+  COLORS.blue,
+  COLORS.purple,
+  COLORS.pink,
+  COLORS.green,
+];
+
+const ItemTile = ({
+  glyphIds,
+  index,
+  size,
+  isStarred,
+  isSuggested,
+  suggestionColor,
+  onPress,
+}) => {
+  const { t } = useTranslation();
+  const name = glyphIds.join('');
+  const isPair = glyphIds.length > 1;
+  const preferredCapHeight = size * (isPair ? 0.34 : 0.5);
+  const capHeight = Math.min(
+    preferredCapHeight,
+    fitCapHeight(glyphIds, { width: size * 0.86, height: size }),
+  );
+  const color = GLYPH_PALETTES[index % GLYPH_PALETTES.length].base;
+  const borderRadius = size * TILE_RADIUS_RATIO;
+  const badgeSize = size * 0.32;
+
+  return (
+    <RaisedButton
+      style={StyleSheet.absoluteFill}
+      borderRadius={borderRadius}
+      label={isStarred ? t('picker.starredTile', { name }) : name}
+      onPress={onPress}
+    >
+      {isSuggested && (
+        <View
+          className="absolute inset-0 border-4"
+          style={{ borderRadius, borderColor: suggestionColor }}
+          testID="suggestion-ring"
+        />
+      )}
+      <View className="flex-row items-start">
+        {glyphIds.map((glyphId, glyphIndex) => (
+          <Glyph
+            key={glyphIndex}
+            itemId={glyphId}
+            capHeight={capHeight}
+            color={color}
+            isOnWritingLines={isPair}
+          />
+        ))}
+      </View>
+      {isStarred && (
+        <Frame
+          rect={createSquareAt({ x: size * 0.88, y: size * 0.12 }, badgeSize)}
+          className="items-center justify-center rounded-full border-[3px] border-white bg-amber-base"
+        >
+          <FontAwesomeIcon
+            icon={faStar}
+            size={badgeSize * 0.56}
+            color={COLORS.white}
+          />
+        </Frame>
+      )}
+    </RaisedButton>
+  );
+};
+
+export default ItemTile;
