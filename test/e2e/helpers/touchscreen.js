@@ -1,0 +1,42 @@
+// Chromium drops the tap that follows a drag unless the finger stops first.
+const FLING_SUPPRESSION_DELAY = 150;
+
+/** Sends real multi-touch input. Points are { x, y }; `id` names a finger. */
+export function createTouchscreen(page, session) {
+  const fingers = new Map();
+
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  async function pressFinger({ x, y }, id = 0) {
+    fingers.set(id, { x, y, id });
+    await dispatchTouch('touchStart', [...fingers.values()]);
+  }
+
+  async function moveFinger(points, id = 0) {
+    for (const { x, y } of points) {
+      fingers.set(id, { x, y, id });
+      await dispatchTouch('touchMove', [...fingers.values()]);
+    }
+  }
+
+  async function liftFinger(id = 0) {
+    const finger = fingers.get(id);
+    fingers.delete(id);
+    await dispatchTouch('touchEnd', [finger]);
+  }
+
+  async function tapPoint(point, id = 0) {
+    await pressFinger(point, id);
+    await liftFinger(id);
+  }
+
+  async function dragThrough([start, ...points], id = 0) {
+    await pressFinger(start, id);
+    await moveFinger(points, id);
+    await page.waitForTimeout(FLING_SUPPRESSION_DELAY);
+    await liftFinger(id);
+  }
+
+  return { pressFinger, moveFinger, liftFinger, tapPoint, dragThrough };
+}
