@@ -1,5 +1,6 @@
 import { resamplePoints } from '../../../src/domain/geometry';
 import { getGlyph } from '../../../src/domain/glyphGeometry';
+import { scrollToTile } from './pickerGrid';
 import { createTouchscreen } from './touchscreen';
 
 // Outlasts the 300 ms in which a new screen or a tapped control ignores taps.
@@ -66,18 +67,12 @@ export function createAppDriver(page, session) {
     await waitForTapGuard();
   }
 
-  /** Opens an activity's Picker, scrolls down to a tile and taps it. */
+  /** Opens an activity's Picker, scrolls to a tile and taps it. */
   async function openItem(activityLabel, tileLabel) {
     await tapControl(activityLabel);
-    const { width, height } = page.viewportSize();
-    await page.mouse.move(width / 2, height * 0.7);
-    while ((await findByLabel(tileLabel).count()) === 0) {
-      await page.mouse.wheel(0, height / 2);
-      await page.waitForTimeout(100);
-    }
-    await getCenter(tileLabel);
-    await waitForTapGuard();
+    await scrollToTile(findByTestId('picker-grid'), tileLabel);
     await tapControl(tileLabel);
+    await findByTestId('picker-grid').waitFor({ state: 'hidden' });
   }
 
   async function getStrokePath(itemId, strokeIndex) {
