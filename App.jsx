@@ -9,6 +9,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ServicesContext } from './src/context/ServicesContext';
+import ViewportProvider from './src/context/ViewportProvider';
 import ErrorScreen from './src/screens/error/ErrorScreen';
 import RootStack from './src/stacks/RootStack';
 
@@ -41,9 +42,11 @@ const App = ({ services }) => {
             onTouchEnd={touchMonitor.reportTouchEnd}
             onTouchCancel={touchMonitor.reportTouchEnd}
           >
-            <ErrorBoundary FallbackComponent={ErrorScreen}>
-              <RootStack />
-            </ErrorBoundary>
+            <ViewportProvider>
+              <ErrorBoundary FallbackComponent={ErrorScreen}>
+                <RootStack />
+              </ErrorBoundary>
+            </ViewportProvider>
           </View>
         </ServicesContext>
       </SafeAreaProvider>

@@ -10,15 +10,20 @@ import Frame from './Frame';
 import Overlay from './Overlay';
 
 // x is a share of the screen's width; y, from the content's top, and size are in dp.
-const CLOUDS = [
-  { x: 0.42, y: 6, size: 64 },
-  { x: 0.98, y: 112, size: 104 },
-  { x: 0.01, y: 150, size: 88 },
+const PORTRAIT_CLOUDS = [
+  { x: 0.34, y: 22, size: 62 },
+  { x: 0.56, y: 46, size: 40 },
+  { x: 0.97, y: 132, size: 96 },
+];
+const LANDSCAPE_CLOUDS = [
+  { x: 0.02, y: 92, size: 80 },
+  { x: 0.98, y: 96, size: 96 },
 ];
 
 /** The sky, in a screen's tint, above hills whose highest point is at horizonY. */
 const Backdrop = ({ tint, horizonY }) => {
-  const { width, height, content, scale } = useViewport();
+  const { width, height, content, isLandscape, scale } = useViewport();
+  const clouds = isLandscape ? LANDSCAPE_CLOUDS : PORTRAIT_CLOUDS;
 
   return (
     <Overlay>
@@ -27,7 +32,7 @@ const Backdrop = ({ tint, horizonY }) => {
         locations={[0.1, 0.85]}
         style={StyleSheet.absoluteFill}
       />
-      {CLOUDS.map(({ x, y, size }) => (
+      {clouds.map(({ x, y, size }) => (
         <Frame
           key={x}
           rect={createSquareAt(

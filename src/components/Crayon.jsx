@@ -5,31 +5,31 @@ import { COLORS } from '../constants/tokens';
 const Crayon = ({ color, size }) => (
   <Svg width={size} height={size} viewBox="0 0 100 100">
     <G transform="rotate(32 50 50)">
-      <Path d="M46 4Q50 -1 54 4L63 27H37Z" fill={color} />
-      <Rect x={34} y={26} width={32} height={70} rx={6} fill={color} />
+      <Path d="M45 5Q50 -1 55 5L67 29H33Z" fill={color} />
+      <Rect x={30} y={27} width={40} height={67} rx={7} fill={color} />
       <Rect
-        x={34}
-        y={36}
-        width={32}
-        height={50}
+        x={30}
+        y={40}
+        width={40}
+        height={42}
         fill={COLORS.white}
-        fillOpacity={0.22}
+        fillOpacity={0.14}
       />
       <Path
-        d="M34 39q4 -4 8 0t8 0t8 0t8 0v5q-4 4 -8 0t-8 0t-8 0t-8 0ZM34 78q4 -4 8 0t8 0t8 0t8 0v5q-4 4 -8 0t-8 0t-8 0t-8 0Z"
+        d="M30 37q5 -4 10 0t10 0t10 0t10 0v6q-5 4 -10 0t-10 0t-10 0t-10 0ZM30 78q5 -4 10 0t10 0t10 0t10 0v6q-5 4 -10 0t-10 0t-10 0t-10 0Z"
         fill={COLORS.ink.DEFAULT}
-        fillOpacity={0.32}
+        fillOpacity={0.3}
       />
       <Ellipse
         cx={50}
         cy={61}
-        rx={7.5}
+        rx={8}
         ry={11}
         fill={COLORS.white}
-        fillOpacity={0.8}
+        fillOpacity={0.75}
       />
       <Path
-        d="M48 9L43 22"
+        d="M48 10L42 22"
         stroke={COLORS.white}
         strokeOpacity={0.5}
         strokeWidth={3}

@@ -3,7 +3,7 @@ import { containsPoint, createSquareAt, insetRect } from './rect';
 import { getScatterPoints } from './scatter';
 
 const ONE_FLOWER_PER_STAR_LIMIT = 8;
-const MAX_FLOWER_COUNT = 24;
+const MAX_FLOWER_COUNT = 20;
 const CANDIDATE_POSITIONS = getScatterPoints(160);
 
 /** One flower for each of the first stars; each later flower takes more stars. */

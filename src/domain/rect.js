@@ -9,7 +9,7 @@ export const ALIGN = {
   bottom: { x: 0.5, y: 1 },
   left: { x: 0, y: 0.5 },
   right: { x: 1, y: 0.5 },
-  topLeft: { x: 0, y: 0 },
+
   bottomLeft: { x: 0, y: 1 },
   bottomRight: { x: 1, y: 1 },
 };

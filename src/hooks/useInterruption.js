@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../context/ServicesContext';
 import { useObservable } from './useObservable';
+import { useViewport } from './useViewport';
 
 /**
  * Calls cancelGesture on backgrounding, rotation and unmount. The OS does not
@@ -9,7 +9,7 @@ import { useObservable } from './useObservable';
  */
 export function useInterruption(cancelGesture) {
   const isAppActive = useObservable(useServices().appActivity);
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useViewport();
   const onInterruption = useEffectEvent(cancelGesture);
 
   useEffect(() => {

@@ -1,12 +1,4 @@
-import { useMemo } from 'react';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-import { createViewport } from '../domain/viewport';
+import { useContext } from 'react';
+import { ViewportContext } from '../context/ViewportContext';
 
-export function useViewport() {
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  return useMemo(() => createViewport(frame, insets), [frame, insets]);
-}
+export const useViewport = () => useContext(ViewportContext);

@@ -17,7 +17,7 @@ export function createServices({
   hideSplash,
   getRandomNumber = Math.random,
 }) {
-  const { settings, progress, paintings } = createRepositories({
+  const repositories = createRepositories({
     settingsStore,
     paintingStore,
     thumbnailFiles,
@@ -28,13 +28,11 @@ export function createServices({
   const appActivity = createObservable(true);
 
   return {
-    settings,
-    progress,
-    paintings,
+    ...repositories,
     appActivity,
     audio: createAudioController({
       createAudioPlayer,
-      settings,
+      settings: repositories.settings,
       appActivity,
       getRandomNumber,
     }),

@@ -8,6 +8,7 @@ import BackButton from '../BackButton';
 import Frame from '../Frame';
 
 const TWO_COLUMN_MIN_WIDTH = 680;
+const MAX_COLUMN_WIDTH = 620;
 const TITLE_FONT_SIZE = 23;
 
 /**
@@ -17,12 +18,14 @@ const TITLE_FONT_SIZE = 23;
 const GrownUpPage = ({ title, primarySections, secondarySections }) => {
   const navigation = useNavigation();
   const { appActivity } = useServices();
-  const { height, header, body, backButton, spacing, scale } = useViewport();
+  const { height, header, body, backButton, isLandscape, spacing, scale } =
+    useViewport();
   const [, titleRect] = splitColumns(header, [backButton.width, FLEX], spacing);
-  const hasTwoColumns = body.width >= TWO_COLUMN_MIN_WIDTH;
-  const columnStyle = {
-    width: hasTwoColumns ? (body.width - spacing) / 2 : body.width,
-  };
+  const hasTwoColumns = isLandscape && body.width >= TWO_COLUMN_MIN_WIDTH;
+  const availableWidth = hasTwoColumns
+    ? (body.width - spacing) / 2
+    : body.width;
+  const columnStyle = { width: Math.min(availableWidth, MAX_COLUMN_WIDTH) };
 
   // The child may be the one who brings the app back from the background.
   useFocusEffect(
@@ -48,7 +51,7 @@ const GrownUpPage = ({ title, primarySections, secondarySections }) => {
       </Frame>
       <ScrollView style={{ marginTop: body.top - spacing / 2 }}>
         <View
-          className={`justify-between gap-y-5 ${hasTwoColumns ? 'flex-row' : 'flex-col'}`}
+          className={`gap-y-5 ${hasTwoColumns ? 'flex-row justify-between' : 'items-center'}`}
           style={{
             width: body.width,
             marginLeft: body.left,

@@ -2,15 +2,7 @@ import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { CRAYON_COLORS } from '../../constants/tokens';
 import AnimatedFrame from '../motion/AnimatedFrame';
 
-const COLOR_NAMES = [
-  'red',
-  'yellow',
-  'blue',
-  'pink',
-  'green',
-  'orange',
-  'purple',
-];
+const COLOR_NAMES = ['red', 'yellow', 'blue', 'pink', 'green'];
 const SHAPES = [
   { width: 18, height: 11, borderRadius: 4 },
   { width: 13, height: 13, borderRadius: 7 },

@@ -12,19 +12,19 @@ const DEPARTS_AT = 0.5;
 const FlyingStar = ({ card, starCounter }) => {
   const progress = useTimeline(STAR_FLIGHT_DURATION);
   const size = 2 * starCounter.height;
-  const rect = alignSquare(card, size, ALIGN.topLeft);
+  const rect = alignSquare(card, size, ALIGN.bottomRight);
   const start = getCenter(rect);
   const end = getCenter(fitSquare(starCounter, ALIGN.left));
 
   const style = useAnimatedStyle(() => {
     const time = progress.get();
     const flight = interpolate(time, [DEPARTS_AT, 1], [0, 1], 'clamp') ** 2;
-    const arcHeight = (size / 3) * Math.sin(Math.PI * flight);
+    const arcWidth = (size / 2) * Math.sin(Math.PI * flight);
     return {
       opacity: time < 1 ? 1 : 0,
       transform: [
-        { translateX: (end.x - start.x) * flight },
-        { translateY: (end.y - start.y) * flight - arcHeight },
+        { translateX: (end.x - start.x) * flight - arcWidth },
+        { translateY: (end.y - start.y) * flight },
         {
           scale: interpolate(
             time,

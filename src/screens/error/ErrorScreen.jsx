@@ -7,6 +7,7 @@ import PillButton from '../../components/PillButton';
 import ScreenLayout from '../../components/ScreenLayout';
 import { COLORS } from '../../constants/tokens';
 import { getCenter } from '../../domain/rect';
+import { useSystemBackBlocker } from '../../hooks/useSystemBackBlocker';
 import { useViewport } from '../../hooks/useViewport';
 
 /** Replaces the whole stack after a render error. Resetting it opens Home. */
@@ -14,6 +15,8 @@ const ErrorScreen = ({ resetErrorBoundary }) => {
   const { t } = useTranslation();
   const { content, scale, spacing } = useViewport();
   const mascotSize = Math.min(content.width * 0.65, content.height * 0.45);
+
+  useSystemBackBlocker(true);
 
   return (
     <ScreenLayout

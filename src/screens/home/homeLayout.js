@@ -6,7 +6,7 @@ import {
   clamp,
   fitSquare,
   FLEX,
-  insetRect,
+  splitColumns,
   splitGrid,
   splitRows,
 } from '../../domain/rect';
@@ -23,7 +23,7 @@ function getTileGridHeight({ body, spacing }, { columnCount, rowCount }) {
 }
 
 function splitBody(viewport, grid) {
-  const { body, header, scale, spacing, starCounter } = viewport;
+  const { body, header, isLandscape, scale, spacing, starCounter } = viewport;
   const minGroundHeight = Math.max(MIN_GROUND_HEIGHT * scale, body.height / 4);
   const tilesHeight = Math.min(
     getTileGridHeight(viewport, grid),
@@ -43,7 +43,11 @@ function splitBody(viewport, grid) {
     };
     return [wordmark, ...otherRows];
   }
-  const wordmark = insetRect(header, starCounter.width, 0);
+  const [, wordmark] = splitColumns(
+    header,
+    [starCounter.width, FLEX, isLandscape ? starCounter.width : header.height],
+    spacing / 2,
+  );
   return [wordmark, ...splitRows(body, [tilesHeight, FLEX], spacing)];
 }
 

@@ -126,7 +126,7 @@ export function useChoiceDrag({
       { translateY: offset.get().y },
       { scale: 1 + LIFT_SCALE * lift.get() },
       {
-        rotate: `${(LIFT_ANGLE * lift.get() + wiggleAngle.get()).toFixed(2)}deg`,
+        rotate: `${LIFT_ANGLE * lift.get() + wiggleAngle.get()}deg`,
       },
     ],
   }));

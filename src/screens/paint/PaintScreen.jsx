@@ -34,6 +34,8 @@ const PaintScreen = ({ route }) => {
     selectTool,
     handlePointerEvent,
     savePainting,
+    clearCanvas,
+    restoreCanvas,
   } = usePaintActivity(item);
   const isSaved = lastSave?.isSaved === true;
 
@@ -57,7 +59,13 @@ const PaintScreen = ({ route }) => {
         onPress={savePainting}
       />
       <Palette layout={layout} selectedTool={tool} onSelectTool={selectTool} />
-      <CanvasAction rect={layout.actionCell} draft={draft} isSaved={isSaved} />
+      <CanvasAction
+        rect={layout.actionCell}
+        draft={draft}
+        isSaved={isSaved}
+        onClear={clearCanvas}
+        onUndo={restoreCanvas}
+      />
       {layout.mascot && (
         <Mascot
           rect={layout.mascot}

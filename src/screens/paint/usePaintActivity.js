@@ -7,13 +7,18 @@ import {
 import { useServices } from '../../context/ServicesContext';
 import {
   applyPaintEvent,
+  clearDraft,
   EMPTY_DRAFT,
+  ERASER,
   getDraftStrokes,
   isDraftFull,
+  undoClear,
 } from '../../domain/paintDraft';
 import { useCelebration } from '../../hooks/useCelebration';
 import { useIdleHint } from '../../hooks/useIdleHint';
 import { useObservable } from '../../hooks/useObservable';
+
+const DEFAULT_CRAYON = 'red';
 
 /**
  * `draft` is an observable that outlives the screen. `lastSave` is
@@ -25,7 +30,7 @@ export function usePaintActivity(item) {
   const draft = paintDrafts.get(item.id);
   const hasPaint = useObservable(draft, snapshot => snapshot.hasPaint);
   const canvasRef = useRef(null);
-  const [tool, setTool] = useState('red');
+  const [tool, setTool] = useState(DEFAULT_CRAYON);
   const [lastSave, setLastSave] = useState(null);
 
   const { celebration, startCelebration } = useCelebration();
@@ -41,6 +46,14 @@ export function usePaintActivity(item) {
   const selectTool = selectedTool => {
     setTool(selectedTool);
     audio.playSpeech([PAINT_TOOL_CLIPS[selectedTool]]);
+  };
+
+  // On an empty canvas, a selected eraser would look like a broken crayon.
+  const emptyCanvas = emptyDraft => {
+    draft.setSnapshot(emptyDraft);
+    setTool(currentTool =>
+      currentTool === ERASER ? DEFAULT_CRAYON : currentTool,
+    );
   };
 
   const handlePointerEvent = event => {
@@ -70,9 +83,11 @@ export function usePaintActivity(item) {
       thumbnailBase64,
     });
 
-    draft.setSnapshot(
-      isSaved ? EMPTY_DRAFT : { ...draft.getSnapshot(), isSaving: false },
-    );
+    if (isSaved) {
+      emptyCanvas(EMPTY_DRAFT);
+    } else {
+      draft.setSnapshot({ ...draft.getSnapshot(), isSaving: false });
+    }
     setLastSave({ isSaved, strokes });
     startCelebration({
       isStarEarned: progress.awardStar(item.id, 'paint'),
@@ -91,5 +106,7 @@ export function usePaintActivity(item) {
     selectTool,
     handlePointerEvent,
     savePainting,
+    clearCanvas: () => emptyCanvas(clearDraft(draft.getSnapshot())),
+    restoreCanvas: () => draft.setSnapshot(undoClear(draft.getSnapshot())),
   };
 }

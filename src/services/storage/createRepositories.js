@@ -34,5 +34,6 @@ export function createRepositories({
       getTimestamp,
     }),
     paintings,
+    writeFailure: writer.writeFailure,
   };
 }

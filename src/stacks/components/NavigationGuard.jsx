@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { TAP_THROTTLE_DURATION } from '../../constants/motion';
 import { ROUTES } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
 import { TapGuardContext } from '../../context/TapGuardContext';
+import { useSystemBackBlocker } from '../../hooks/useSystemBackBlocker';
 
 // A stroke that starts at the screen's edge is also Android's back gesture.
 const ROUTES_WITHOUT_SYSTEM_BACK = [ROUTES.home, ROUTES.trace, ROUTES.paint];
@@ -23,18 +23,7 @@ const NavigationGuard = ({ state, navigation, children }) => {
     return audio.stopSpeech;
   }, [audio, key]);
 
-  useEffect(() => {
-    if (
-      Platform.OS === 'android' &&
-      ROUTES_WITHOUT_SYSTEM_BACK.includes(name)
-    ) {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => true,
-      );
-      return () => subscription.remove();
-    }
-  }, [name]);
+  useSystemBackBlocker(ROUTES_WITHOUT_SYSTEM_BACK.includes(name));
 
   const isAcceptingTaps = useCallback(() => {
     const screen = shownScreen.current;

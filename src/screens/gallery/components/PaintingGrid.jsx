@@ -19,8 +19,10 @@ const PaintingGrid = ({ paintings, onSelect }) => {
   );
   const { mascot } = getCardLayout(viewport);
   const rowCount = Math.ceil(paintings.length / grid.columnCount);
-  const hasSpaceForMascot =
+  const isMascotBelowTiles =
     grid.rect.top + rowCount * grid.cellSize <= mascot.top;
+  const isMascotBesideTiles =
+    grid.rect.left + paintings.length * grid.cellSize <= mascot.left;
 
   const renderCell = ({ item: painting, index }) => (
     <View style={{ height: grid.cellSize }}>
@@ -47,7 +49,7 @@ const PaintingGrid = ({ paintings, onSelect }) => {
           testID="gallery-grid"
         />
       </Frame>
-      {hasSpaceForMascot && <Mascot rect={mascot} />}
+      {(isMascotBelowTiles || isMascotBesideTiles) && <Mascot rect={mascot} />}
     </>
   );
 };

@@ -10,7 +10,7 @@ import Flower from './Flower';
 
 const GROWTH_DELAY = 300;
 // The ground's area divided by the area of one flower's square.
-const GROUND_TO_FLOWER_AREA_RATIO = 27;
+const GROUND_TO_FLOWER_AREA_RATIO = 31;
 
 /** Flowers that show a non-reader the star total. New ones grow in view. */
 const Garden = ({ layout: { ground, mascot, galleryButton } }) => {

@@ -64,7 +64,8 @@ const CardCarousel = ({
         defaultIndex={initialIndex}
         loop
         renderWindowSize={2}
-        style={[styles.carousel, { width, height }]}
+        style={[styles.unclipped, { width, height }]}
+        contentContainerStyle={styles.unclipped}
         animation={SLIDE_ANIMATION}
         itemAnimation={animateCard}
         renderItem={renderCard}
@@ -78,7 +79,7 @@ const CardCarousel = ({
 };
 
 const styles = StyleSheet.create({
-  carousel: { overflow: 'visible' },
+  unclipped: { overflow: 'visible' },
   inactiveCard: { pointerEvents: 'none' },
 });
 

@@ -6,24 +6,12 @@ import { useTranslation } from 'react-i18next';
 import Picture from '../../../components/Picture';
 import { ROUTES } from '../../../constants/routes';
 import { COLORS } from '../../../constants/tokens';
-import { clearDraft, undoClear } from '../../../domain/paintDraft';
 import { getShortSide } from '../../../domain/rect';
 import { useObservable } from '../../../hooks/useObservable';
 import Swatch from './Swatch';
 
-const CLEAR = {
-  icon: faFile,
-  labelKey: 'paint.clear',
-  updateDraft: clearDraft,
-};
-const UNDO = {
-  icon: faRotateLeft,
-  labelKey: 'paint.undo',
-  updateDraft: undoClear,
-};
-
 /** The palette's last cell: Clear, Undo after a clear, or Gallery after a save. */
-const CanvasAction = ({ rect, draft, isSaved }) => {
+const CanvasAction = ({ rect, draft, isSaved, onClear, onUndo }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canUndo = useObservable(
@@ -46,16 +34,15 @@ const CanvasAction = ({ rect, draft, isSaved }) => {
     );
   }
 
-  const { icon, labelKey, updateDraft } = canUndo ? UNDO : CLEAR;
   return (
     <Swatch
       rect={rect}
-      label={t(labelKey)}
+      label={t(canUndo ? 'paint.undo' : 'paint.clear')}
       isDisabled={isEmpty && !canUndo}
-      onPress={() => draft.setSnapshot(updateDraft(draft.getSnapshot()))}
+      onPress={canUndo ? onUndo : onClear}
     >
       <FontAwesomeIcon
-        icon={icon}
+        icon={canUndo ? faRotateLeft : faFile}
         size={size * 0.44}
         color={COLORS.ink.DEFAULT}
       />

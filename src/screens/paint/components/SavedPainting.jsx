@@ -24,7 +24,7 @@ const SavedPainting = ({ item, strokes, layout: { card, actionCell } }) => {
   const danceStyle = useAnimatedStyle(() => {
     const angle =
       DANCE_ANGLE * Math.sin(2 * Math.PI * DANCE_CYCLE_COUNT * progress.get());
-    return { transform: [{ rotate: `${angle.toFixed(2)}deg` }] };
+    return { transform: [{ rotate: `${angle}deg` }] };
   });
   const flightStyle = useAnimatedStyle(() => {
     const flight = interpolate(

@@ -12,24 +12,24 @@ const ActivityTotals = ({ progress }) => {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap justify-between gap-y-3">
       {getActivityTotals(progress).map(({ activity, count, total }) => (
         <View
           key={activity}
-          className="min-w-[45%] grow items-center rounded-group p-4"
+          className="w-[48%] items-center rounded-group px-2 py-4"
           style={{ backgroundColor: PALETTES[activity].tint }}
           accessible
           testID={`total-${activity}`}
         >
           <Text
-            className="font-display text-2xl"
+            className="text-center font-display text-2xl"
             style={{ color: PALETTES[activity].edge }}
           >
             {total === null
               ? count
               : t('progress.countOfTotal', { played: count, total })}
           </Text>
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
             <ActivityIcon activity={activity} />
             <Text className="font-body text-base text-ink">
               {t(`progress.played.${activity}`)}

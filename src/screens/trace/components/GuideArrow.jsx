@@ -1,9 +1,7 @@
-import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
 import { memo } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
+import Arrow from '../../../../assets/images/guide_arrow.svg';
 import AnimatedFrame from '../../../components/motion/AnimatedFrame';
-import { COLORS } from '../../../constants/tokens';
 import { getMarkerRect } from '../../../domain/traceGuide';
 
 const ARROW_RATIO = 0.09;
@@ -29,11 +27,7 @@ const GuideArrow = ({ sample, sampleIndex, wavePhase, boxSize }) => {
       style={style}
       testID="guide-arrow"
     >
-      <FontAwesomeIcon
-        icon={faArrowRight}
-        size={boxSize * ARROW_RATIO}
-        color={COLORS.blue.edge}
-      />
+      <Arrow width="100%" height="100%" />
     </AnimatedFrame>
   );
 };

@@ -14,11 +14,11 @@ const STRIPES = [
 
 const PaintArt = ({ size }) => (
   <>
-    <View className="absolute left-0 top-[10%] h-[80%] w-[80%]">
+    <View className="absolute -left-[3%] top-[10%] h-[80%] w-[80%]">
       <Painting itemId="B" strokes={STRIPES} />
     </View>
-    <View className="absolute -right-[3%] top-[26%] rotate-180">
-      <Crayon color={CRAYON_COLORS.blue} size={size * 0.54} />
+    <View className="absolute -right-[4%] top-[43%] rotate-180">
+      <Crayon color={CRAYON_COLORS.pink} size={size * 0.52} />
     </View>
   </>
 );
