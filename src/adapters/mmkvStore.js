@@ -6,7 +6,8 @@ import { createMMKV } from 'react-native-mmkv';
  * @typedef {object} Store
  * @property {(key: string) => string | undefined} get
  * @property {(key: string, value: string) => void} set Throws if the write fails.
- * @property {(key: string) => void} remove Ignores an absent key.
+ * @property {(key: string) => void} remove Ignores an absent key. Throws if
+ *   the removal fails.
  */
 
 // Writes throw, so that defaults never overwrite data that could not be read.
@@ -33,7 +34,14 @@ export function createMmkvStore(id) {
     return {
       get: key => mmkv.getString(key),
       set: (key, value) => mmkv.set(key, value),
-      remove: key => mmkv.remove(key),
+      remove(key) {
+        // mmkv.remove returns false both for an absent key and on failure.
+        if (!mmkv.remove(key) && mmkv.contains(key)) {
+          throw new Error(
+            `MMKV instance "${id}" could not remove key "${key}"`,
+          );
+        }
+      },
     };
   } catch (error) {
     return createUnavailableStore(id, error);

@@ -20,7 +20,11 @@ class FakeMmkv {
   }
 
   remove(key) {
-    return this.values.delete(key);
+    return !this.isDiskFull && this.values.delete(key);
+  }
+
+  contains(key) {
+    return this.values.has(key);
   }
 }
 
@@ -53,6 +57,17 @@ describe('an open instance', () => {
     store.remove('track');
 
     expect(store.get('track')).toBeUndefined();
+  });
+
+  test('ignores the removal of an absent key', () => {
+    expect(() => store.remove('track')).not.toThrow();
+  });
+
+  test('throws from remove when the key stays stored', () => {
+    store.set('track', 'kalimba');
+    mmkv.isDiskFull = true;
+
+    expect(() => store.remove('track')).toThrow('could not remove key "track"');
   });
 
   test('throws from set when the disk is full', () => {
