@@ -10,7 +10,7 @@ const PointerSurface = ({ box, label, onPointerEvent }) => {
   );
 
   return (
-    <GestureDetector gesture={gesture.withTestId('pointer-surface')}>
+    <GestureDetector gesture={gesture}>
       <View
         className="absolute inset-0"
         accessible

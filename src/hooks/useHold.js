@@ -90,7 +90,6 @@ export function useHold({ label, isDisabled = false, onComplete }) {
 
   const gesture = Gesture.LongPress()
     .runOnJS(true)
-    .withTestId(label)
     .enabled(!isDisabled)
     .minDuration(HOLD_DURATION)
     .maxDistance(MAX_HOLD_DRIFT)

@@ -47,7 +47,6 @@ export function useTap({
 
   const gesture = Gesture.Tap()
     .runOnJS(true)
-    .withTestId(label)
     .enabled(!isDisabled)
     .maxDuration(MAX_PRESS_DURATION)
     .maxDistance(MAX_PRESS_DRIFT)

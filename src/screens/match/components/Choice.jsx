@@ -32,7 +32,7 @@ const Choice = ({
   });
 
   return (
-    <GestureDetector gesture={gesture.withTestId(label)}>
+    <GestureDetector gesture={gesture}>
       <AnimatedFrame
         rect={slot}
         style={dragStyle}

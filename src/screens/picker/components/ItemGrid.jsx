@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import Frame from '../../../components/Frame';
-import ScaleIn from '../../../components/motion/ScaleIn';
 import { ACTIVITY_PALETTES } from '../../../constants/activities';
 import { clamp } from '../../../domain/rect';
 import { usePickerGrid } from '../usePickerGrid';
@@ -30,20 +29,15 @@ const ItemGrid = ({ activity, layout: { tabBar, grid }, onSelect }) => {
     return (
       <View style={{ height: grid.cellSize }}>
         {cell.itemId !== null && (
-          <ScaleIn
+          <ItemTile
+            cell={cell}
+            index={index}
             rect={grid.tile}
-            index={clamp(visibleRow, 0, MAX_STAGGER_INDEX)}
-          >
-            <ItemTile
-              glyphIds={cell.glyphIds}
-              index={index}
-              size={grid.tile.width}
-              isStarred={starredItemIds.has(cell.itemId)}
-              isSuggested={index === suggestedIndex}
-              suggestionColor={palette.base}
-              onPress={() => onSelect(cell.itemId)}
-            />
-          </ScaleIn>
+            staggerIndex={clamp(visibleRow, 0, MAX_STAGGER_INDEX)}
+            isStarred={starredItemIds.has(cell.itemId)}
+            ringColor={index === suggestedIndex ? palette.base : null}
+            onSelect={onSelect}
+          />
         )}
       </View>
     );

@@ -1,9 +1,11 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Frame from '../../../components/Frame';
 import Glyph from '../../../components/Glyph';
+import ScaleIn from '../../../components/motion/ScaleIn';
 import RaisedButton from '../../../components/RaisedButton';
 import { COLORS, TILE_RADIUS_RATIO } from '../../../constants/tokens';
 import { fitCapHeight } from '../../../domain/glyphGeometry';
@@ -19,16 +21,18 @@ const GLYPH_PALETTES = [
   COLORS.green,
 ];
 
+/** `ringColor` marks the tile to play next, and is null on the others. */
 const ItemTile = ({
-  glyphIds,
+  cell: { itemId, glyphIds },
   index,
-  size,
+  rect,
+  staggerIndex,
   isStarred,
-  isSuggested,
-  suggestionColor,
-  onPress,
+  ringColor,
+  onSelect,
 }) => {
   const { t } = useTranslation();
+  const size = rect.width;
   const name = glyphIds.join('');
   const isPair = glyphIds.length > 1;
   const preferredCapHeight = size * (isPair ? 0.34 : 0.5);
@@ -41,44 +45,46 @@ const ItemTile = ({
   const badgeSize = size * 0.32;
 
   return (
-    <RaisedButton
-      style={StyleSheet.absoluteFill}
-      borderRadius={borderRadius}
-      label={isStarred ? t('picker.starredTile', { name }) : name}
-      onPress={onPress}
-    >
-      {isSuggested && (
-        <View
-          className="absolute inset-0 border-4"
-          style={{ borderRadius, borderColor: suggestionColor }}
-          testID="suggestion-ring"
-        />
-      )}
-      <View className="flex-row items-start">
-        {glyphIds.map((glyphId, glyphIndex) => (
-          <Glyph
-            key={glyphIndex}
-            itemId={glyphId}
-            capHeight={capHeight}
-            color={color}
-            isOnWritingLines={isPair}
+    <ScaleIn rect={rect} index={staggerIndex}>
+      <RaisedButton
+        style={StyleSheet.absoluteFill}
+        borderRadius={borderRadius}
+        label={isStarred ? t('picker.starredTile', { name }) : name}
+        onPress={() => onSelect(itemId)}
+      >
+        {ringColor && (
+          <View
+            className="absolute inset-0 border-4"
+            style={{ borderRadius, borderColor: ringColor }}
+            testID="suggestion-ring"
           />
-        ))}
-      </View>
-      {isStarred && (
-        <Frame
-          rect={createSquareAt({ x: size * 0.88, y: size * 0.12 }, badgeSize)}
-          className="items-center justify-center rounded-full border-[3px] border-white bg-amber-base"
-        >
-          <FontAwesomeIcon
-            icon={faStar}
-            size={badgeSize * 0.56}
-            color={COLORS.white}
-          />
-        </Frame>
-      )}
-    </RaisedButton>
+        )}
+        <View className="flex-row items-start">
+          {glyphIds.map((glyphId, glyphIndex) => (
+            <Glyph
+              key={glyphIndex}
+              itemId={glyphId}
+              capHeight={capHeight}
+              color={color}
+              isOnWritingLines={isPair}
+            />
+          ))}
+        </View>
+        {isStarred && (
+          <Frame
+            rect={createSquareAt({ x: size * 0.88, y: size * 0.12 }, badgeSize)}
+            className="items-center justify-center rounded-full border-[3px] border-white bg-amber-base"
+          >
+            <FontAwesomeIcon
+              icon={faStar}
+              size={badgeSize * 0.56}
+              color={COLORS.white}
+            />
+          </Frame>
+        )}
+      </RaisedButton>
+    </ScaleIn>
   );
 };
 
-export default ItemTile;
+export default memo(ItemTile);
