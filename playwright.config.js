@@ -21,15 +21,18 @@ module.exports = defineConfig({
   outputDir: `build/playwright-${port}`,
   reporter: 'dot',
   fullyParallel: true,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 45_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking'],
+      // Without a GPU, software compositing is cheaper than emulating one.
+      args: ['--disable-background-networking', '--disable-gpu'],
     },
   },
   webServer: {

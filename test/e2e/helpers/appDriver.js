@@ -1,12 +1,16 @@
+import { expect } from '@playwright/test';
 import { resamplePoints } from '../../../src/domain/geometry';
 import { getGlyph } from '../../../src/domain/glyphGeometry';
+import { createDevice } from './device';
 import { scrollToTile } from './pickerGrid';
 import { createTouchscreen } from './touchscreen';
 
 // Outlasts the 300 ms in which a new screen or a tapped control ignores taps.
-const TAP_INTERVAL = 450;
-const HOLD_DURATION = 3300;
+const TAP_INTERVAL = 350;
 const DRAG_STEP = 16;
+
+/** Outlasts the 3-second hold of a grown-up control. */
+export const HOLD_DURATION = 3300;
 
 /** Returns touch positions along straight lines through `corners`. */
 export const createDragPath = corners => resamplePoints(corners, DRAG_STEP);
@@ -14,6 +18,7 @@ export const createDragPath = corners => resamplePoints(corners, DRAG_STEP);
 /** Plays the preview by touch, finding controls by their accessibility labels. */
 export function createAppDriver(page, session) {
   const touchscreen = createTouchscreen(page, session);
+  const device = createDevice(page, session);
 
   // Screens lower in the stack stay mounted but hidden.
   const findByLabel = label =>
@@ -22,11 +27,14 @@ export function createAppDriver(page, session) {
     page.getByTestId(testId).filter({ visible: true });
   const findByText = text => page.getByText(text).filter({ visible: true });
 
-  async function getCenter(label) {
-    const element = findByLabel(label).first();
-    await element.evaluate(node => node.scrollIntoView({ block: 'nearest' }));
-    const { x, y, width, height } = await element.boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
+  function getCenter(label) {
+    return findByLabel(label)
+      .first()
+      .evaluate(element => {
+        element.scrollIntoView({ block: 'nearest' });
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return { x: x + width / 2, y: y + height / 2 };
+      });
   }
 
   /** Converts points in the 0-1 box of the Trace or Paint canvas to the screen. */
@@ -41,7 +49,7 @@ export function createAppDriver(page, session) {
   }
 
   async function waitForTapGuard() {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await device.waitForRender();
     await page.waitForTimeout(TAP_INTERVAL);
   }
 
@@ -58,7 +66,7 @@ export function createAppDriver(page, session) {
 
   async function startHold(label, duration) {
     await touchscreen.pressFinger(await getCenter(label));
-    await page.waitForTimeout(duration);
+    await device.waitForDuration(duration);
   }
 
   async function holdControl(label, duration = HOLD_DURATION) {
@@ -67,12 +75,16 @@ export function createAppDriver(page, session) {
     await waitForTapGuard();
   }
 
-  /** Opens an activity's Picker, scrolls to a tile and taps it. */
-  async function openItem(activityLabel, tileLabel) {
-    await tapControl(activityLabel);
+  /** Scrolls the open Picker to a tile and taps it. */
+  async function openTile(tileLabel) {
     await scrollToTile(findByTestId('picker-grid'), tileLabel);
     await tapControl(tileLabel);
-    await findByTestId('picker-grid').waitFor({ state: 'hidden' });
+    await expect(findByTestId('picker-grid')).toBeHidden();
+  }
+
+  async function openItem(activityLabel, tileLabel) {
+    await tapControl(activityLabel);
+    await openTile(tileLabel);
   }
 
   async function getStrokePath(itemId, strokeIndex) {
@@ -107,13 +119,9 @@ export function createAppDriver(page, session) {
     await touchscreen.dragThrough(await getChoicePath(itemId), fingerId);
   }
 
-  async function setScreen({ width, height, insets = {} }) {
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize({ width, height });
-  }
-
   return {
     ...touchscreen,
+    ...device,
     page,
     session,
     findByLabel,
@@ -123,14 +131,15 @@ export function createAppDriver(page, session) {
     getCanvasPoints,
     getStrokePath,
     getChoicePath,
+    waitForTapGuard,
     launchApp,
     tapControl,
     startHold,
     holdControl,
+    openTile,
     openItem,
     traceStroke,
     paintLine,
     dropChoice,
-    setScreen,
   };
 }

@@ -26,17 +26,36 @@ export function createTouchscreen(page, session) {
     await dispatchTouch('touchEnd', [finger]);
   }
 
+  /** Lifts every finger in one event. */
+  async function liftAllFingers() {
+    fingers.clear();
+    await dispatchTouch('touchEnd', []);
+  }
+
   async function tapPoint(point, id = 0) {
     await pressFinger(point, id);
     await liftFinger(id);
   }
 
-  async function dragThrough([start, ...points], id = 0) {
+  /** Leaves the finger down on the last point. */
+  async function startDrag([start, ...points], id = 0) {
     await pressFinger(start, id);
     await moveFinger(points, id);
+  }
+
+  async function dragThrough(points, id = 0) {
+    await startDrag(points, id);
     await page.waitForTimeout(FLING_SUPPRESSION_DELAY);
     await liftFinger(id);
   }
 
-  return { pressFinger, moveFinger, liftFinger, tapPoint, dragThrough };
+  return {
+    pressFinger,
+    moveFinger,
+    liftFinger,
+    liftAllFingers,
+    tapPoint,
+    startDrag,
+    dragThrough,
+  };
 }
