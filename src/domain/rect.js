@@ -45,8 +45,8 @@ export function insetRect(rect, insetX, insetY = insetX) {
   return {
     left: rect.left + insetX,
     top: rect.top + insetY,
-    width: rect.width - 2 * insetX,
-    height: rect.height - 2 * insetY,
+    width: Math.max(0, rect.width - 2 * insetX),
+    height: Math.max(0, rect.height - 2 * insetY),
   };
 }
 
@@ -80,7 +80,8 @@ function splitLength(totalLength, lengths, gap) {
   const fixedLengths = lengths.filter(length => length !== FLEX);
   const fixedTotal = fixedLengths.reduce((sum, length) => sum + length, 0);
   const flexTotal = totalLength - fixedTotal - gap * (lengths.length - 1);
-  const flexLength = flexTotal / (lengths.length - fixedLengths.length);
+  const flexLength =
+    Math.max(0, flexTotal) / (lengths.length - fixedLengths.length);
 
   const segments = [];
   let offset = 0;

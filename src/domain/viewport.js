@@ -114,7 +114,10 @@ export function getScrollGridLayout(
   preferredCellSize,
 ) {
   const { left, top, width } = insetRect(area, -spacing / 2);
-  const columnCount = Math.round(width / (preferredCellSize * scale));
+  const columnCount = Math.max(
+    1,
+    Math.round(width / (preferredCellSize * scale)),
+  );
   const cellSize = width / columnCount;
   const cell = { left: 0, top: 0, width: cellSize, height: cellSize };
   return {

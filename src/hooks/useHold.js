@@ -14,6 +14,8 @@ import { useInterruption } from './useInterruption';
 import { useTimeout } from './useTimeout';
 
 const HOLD_DURATION = 3000;
+// A gesture can begin before its own finger reaches the touch monitor.
+const FINGER_COUNT_DELAY = 250;
 const MAX_HOLD_DRIFT = 50;
 const FILL_TIMING = {
   duration: HOLD_DURATION,
@@ -56,8 +58,12 @@ export function useHold({ label, isDisabled = false, onComplete }) {
 
   const handleTouchDown = () => {
     touchMonitor.reportGesture();
-    if (touchMonitor.getFingerCount() <= 1) {
-      startHold('touch');
+    startHold('touch');
+  };
+
+  const requireSingleFinger = () => {
+    if (touchMonitor.getFingerCount() !== 1) {
+      resetHold();
     }
   };
 
@@ -79,6 +85,10 @@ export function useHold({ label, isDisabled = false, onComplete }) {
     [touchMonitor],
   );
   useInterruption(resetHold);
+  useTimeout(
+    requireSingleFinger,
+    inputSource === 'touch' ? FINGER_COUNT_DELAY : null,
+  );
   useTimeout(
     completeHold,
     inputSource === 'screenReader' ? HOLD_DURATION : null,

@@ -1,14 +1,18 @@
-import { useContext, useRef } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { SPRING, TAP_THROTTLE_DURATION } from '../constants/motion';
 import { EFFECT_CLIPS } from '../content/clipNames';
 import { useServices } from '../context/ServicesContext';
 import { TapGuardContext } from '../context/TapGuardContext';
+import { getDistance } from '../domain/geometry';
 import { getActivationProps } from './accessibility';
 
 const MAX_PRESS_DURATION = 5000;
 const MAX_PRESS_DRIFT = 20;
+
+// Screen coordinates, because a scrolling control moves with the finger.
+const getScreenPoint = touch => ({ x: touch.absoluteX, y: touch.absoluteY });
 
 /**
  * The behaviour of every tappable control. It uses Gesture.Tap because on
@@ -26,6 +30,7 @@ export function useTap({
   const { audio, touchMonitor } = useServices();
   const isScreenAcceptingTaps = useContext(TapGuardContext);
   const lastPressTime = useRef(-Infinity);
+  const [landingPoints] = useState(() => new Map());
   const pressProgress = useSharedValue(0);
 
   const handleTouchDown = () => {
@@ -45,14 +50,41 @@ export function useTap({
     }
   };
 
+  const addFingers = ({ changedTouches }) => {
+    for (const touch of changedTouches) {
+      landingPoints.set(touch.id, getScreenPoint(touch));
+    }
+  };
+
+  const removeDriftedFingers = ({ changedTouches }) => {
+    for (const touch of changedTouches) {
+      const landingPoint = landingPoints.get(touch.id);
+      if (
+        landingPoint &&
+        getDistance(landingPoint, getScreenPoint(touch)) > MAX_PRESS_DRIFT
+      ) {
+        landingPoints.delete(touch.id);
+      }
+    }
+  };
+
+  const liftFingers = ({ changedTouches }) => {
+    if (changedTouches.some(touch => landingPoints.has(touch.id))) {
+      handleActivation();
+    }
+  };
+
+  // Each finger is judged by itself, because on iOS a second finger on the same
+  // control prevents Tap's own activation.
   const gesture = Gesture.Tap()
     .runOnJS(true)
     .enabled(!isDisabled)
     .maxDuration(MAX_PRESS_DURATION)
-    .maxDistance(MAX_PRESS_DRIFT)
     .shouldCancelWhenOutside(false)
     .onBegin(handleTouchDown)
-    .onStart(handleActivation)
+    .onTouchesDown(addFingers)
+    .onTouchesMove(removeDriftedFingers)
+    .onTouchesUp(liftFingers)
     .onFinalize(() => pressProgress.set(withSpring(0, SPRING)));
 
   const accessibilityProps = {

@@ -29,7 +29,7 @@ const LookScreen = ({ route }) => {
   return (
     <ScreenLayout palette={PALETTE}>
       <CardCarousel
-        key={viewport.width}
+        key={layout.card.width}
         ref={carouselRef}
         rect={layout.card}
         activeCard={card}

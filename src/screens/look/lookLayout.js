@@ -19,7 +19,7 @@ const MIN_OBJECTS_WIDTH = 4 * MIN_TARGET_SIZE;
 function splitStacked(area, padding) {
   const [glyphs, picture, word] = splitRows(
     insetRect(area, 0, padding / 2),
-    [area.height * 0.28, FLEX, area.height * 0.13],
+    [area.height * 0.27, FLEX, area.height * 0.125],
     padding / 2,
   );
   return { glyphs, picture, word };

@@ -30,6 +30,7 @@ const MatchScreen = () => {
     dropChoice,
   } = useMatchActivity();
   const isTargetHovered = useSharedValue(false);
+  const isAnyChoiceHeld = useSharedValue(false);
 
   return (
     <ScreenLayout palette={ACTIVITY_PALETTES.match} horizonY={layout.horizonY}>
@@ -59,6 +60,7 @@ const MatchScreen = () => {
             slotIndex={slotIndex}
             layout={layout}
             isTargetHovered={isTargetHovered}
+            isAnyChoiceHeld={isAnyChoiceHeld}
             isAnswer={isAnswer}
             isSolved={isSolved}
             isHighlighted={isAnswer && isAnswerHighlighted}

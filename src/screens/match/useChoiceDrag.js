@@ -17,6 +17,7 @@ import { useObservable } from '../../hooks/useObservable';
 const AT_SLOT = { x: 0, y: 0 };
 const MAX_TAP_DISTANCE = 20;
 const LIFT_SCALE = 0.12;
+const UNHELD_OPACITY = 0.55;
 const LIFT_ANGLE = 7;
 const WIGGLE_ANGLES = [-14, 14, -10, 10, 0];
 const WIGGLE_STEP_DURATION = 70;
@@ -26,6 +27,7 @@ export function useChoiceDrag({
   slot,
   layout: { card, socket },
   isTargetHovered,
+  isAnyChoiceHeld,
   isAnswer,
   isSolved,
   onPickUp,
@@ -54,6 +56,7 @@ export function useChoiceDrag({
   const releaseChoice = () => {
     'worklet';
     isHeld.set(false);
+    isAnyChoiceHeld.set(false);
     isTargetHovered.set(false);
     lift.set(withSpring(0, SPRING));
   };
@@ -93,6 +96,7 @@ export function useChoiceDrag({
     .minDistance(0)
     .onBegin(() => {
       isHeld.set(true);
+      isAnyChoiceHeld.set(true);
       lift.set(withSpring(1, SPRING));
       scheduleOnRN(handlePickUp);
     })
@@ -120,7 +124,9 @@ export function useChoiceDrag({
     });
 
   const dragStyle = useAnimatedStyle(() => ({
-    zIndex: isHeld.get() ? 1 : 0,
+    // Raising the held choice by zIndex would reorder native views mid-gesture,
+    // so the others fade to let it show through.
+    opacity: isAnyChoiceHeld.get() && !isHeld.get() ? UNHELD_OPACITY : 1,
     transform: [
       { translateX: offset.get().x },
       { translateY: offset.get().y },

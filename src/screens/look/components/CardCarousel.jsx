@@ -14,11 +14,16 @@ const SLIDE_ANIMATION = { type: 'timing', duration: 300 };
 const CARD_PITCH_RATIO = 1.06;
 // Beyond the drift that a tap allows, so that a wobbly tap is not a swipe.
 const SWIPE_THRESHOLD = 24;
+// A release snaps to the card nearest to where this many seconds would carry it.
+const SWIPE_MOMENTUM = 0.1;
 
 const configureSwipe = gesture =>
   gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 
-/** The 36 cards in a loop. A card is selected once it is the nearest to the centre. */
+/**
+ * The 36 cards in a loop. A card is selected once it is the nearest to the centre.
+ * Key it by rect.width, because Carousel reports a wrong page while it resizes.
+ */
 const CardCarousel = ({
   ref,
   rect,
@@ -64,6 +69,8 @@ const CardCarousel = ({
         defaultIndex={initialIndex}
         loop
         renderWindowSize={2}
+        snapMode="nearest"
+        snapMomentum={SWIPE_MOMENTUM}
         style={[styles.unclipped, { width, height }]}
         contentContainerStyle={styles.unclipped}
         animation={SLIDE_ANIMATION}

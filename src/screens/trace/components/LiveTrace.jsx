@@ -1,18 +1,14 @@
 import { useMemo } from 'react';
 import BoxLayer from '../../../components/BoxLayer';
-import Frame from '../../../components/Frame';
 import StrokePath from '../../../components/StrokePath';
 import { COLORS } from '../../../constants/tokens';
 import { getStrokeInkRect } from '../../../domain/glyphGeometry';
 import {
   formatSamplePath,
-  getMarkerRect,
   TRACE_STROKE_WIDTH,
 } from '../../../domain/traceGuide';
 import { useObservable } from '../../../hooks/useObservable';
 import StartDot from './StartDot';
-
-const DOT_RATIO = 0.16;
 
 /** The colour that follows the finger, then its children, then the green dot. */
 const LiveTrace = ({ stroke, samples, traceState, boxSize, children }) => {
@@ -33,12 +29,11 @@ const LiveTrace = ({ stroke, samples, traceState, boxSize, children }) => {
         )}
       </BoxLayer>
       {children}
-      <Frame
-        rect={getMarkerRect(tracedSamples.at(-1), boxSize, DOT_RATIO)}
+      <StartDot
+        sample={tracedSamples.at(-1)}
+        boxSize={boxSize}
         testID="start-dot"
-      >
-        <StartDot />
-      </Frame>
+      />
     </>
   );
 };

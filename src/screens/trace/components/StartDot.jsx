@@ -1,8 +1,12 @@
-import { memo } from 'react';
 import { View } from 'react-native';
+import Frame from '../../../components/Frame';
 import Pulse from '../../../components/motion/Pulse';
+import { getMarkerRect } from '../../../domain/traceGuide';
 
-const StartDot = () => (
+const DOT_RATIO = 0.16;
+
+// A constant element, which React skips when the dot moves.
+const DOT = (
   <>
     <Pulse amplitude={0.2}>
       <View className="h-[125%] w-[125%] rounded-full bg-green-base/25" />
@@ -11,4 +15,10 @@ const StartDot = () => (
   </>
 );
 
-export default memo(StartDot);
+const StartDot = ({ sample, boxSize, testID }) => (
+  <Frame rect={getMarkerRect(sample, boxSize, DOT_RATIO)} testID={testID}>
+    {DOT}
+  </Frame>
+);
+
+export default StartDot;

@@ -24,7 +24,7 @@ const TraceCard = ({ item, rect, activity }) => {
     handlePointerEvent,
   } = activity;
   const { strokes } = getGlyph(item.id);
-  const { strokeSamples } = traceState.getSnapshot();
+  const { strokeSamples, progressIndex } = traceState.getSnapshot();
   const box = fitGlyphBox(item.id, getLocalRect(rect));
   const label = t('trace.canvas', {
     name: item.name,
@@ -57,7 +57,13 @@ const TraceCard = ({ item, rect, activity }) => {
             strokeSamples={strokeSamples}
             boxSize={box.width}
             onFinish={finishDemo}
-          />
+          >
+            <StartDot
+              sample={strokeSamples[strokeIndex][progressIndex]}
+              boxSize={box.width}
+              testID="demo-start-dot"
+            />
+          </TraceDemo>
         )}
         {phase === 'trace' && (
           <LiveTrace
