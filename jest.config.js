@@ -1,10 +1,20 @@
-const createProject = platform => ({
+// The other directories have no iOS-specific case, so they run only once.
+const IOS_TEST_MATCH = [
+  '<rootDir>/test/{acceptance,native}/**/*.test.{js,jsx}',
+  '<rootDir>/test/screens/platform.test.js',
+];
+
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testMatch,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpJest.js'],
+  transform: {
+    '\\.css$': '<rootDir>/test/helpers/cssTransformer.js',
+    '\\.svg$': '<rootDir>/test/helpers/svgTransformer.js',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|@fortawesome/react-native|@iconify|react-error-boundary))',
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
@@ -12,7 +22,10 @@ const createProject = platform => ({
 });
 
 module.exports = {
-  projects: [createProject('android'), createProject('ios')],
+  projects: [
+    createProject('android', ['<rootDir>/test/**/*.test.{js,jsx}']),
+    createProject('ios', IOS_TEST_MATCH),
+  ],
   // The first render transforms React Native, which is slow on a cold cache.
   testTimeout: 180_000,
 };

@@ -1,0 +1,65 @@
+/** Reads the visible screen. Screens lower in the stack are never matched. */
+import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { getCenter } from '../../src/domain/rect';
+
+/** Returns the labels inside `container` that match `pattern`, in tree order. */
+export function getLabels(container, pattern = /./) {
+  return within(container)
+    .queryAllByLabelText(pattern)
+    .map(element => element.props['aria-label']);
+}
+
+export function countElements(testId) {
+  return screen.queryAllByTestId(testId).length;
+}
+
+export function isHomeVisible() {
+  return screen.queryByRole('heading', { name: 'Alphapea' }) !== null;
+}
+
+/** Returns the rect of an absolutely positioned element within its parent. */
+export function getRect(element) {
+  const { left, top, width, height } =
+    StyleSheet.flatten(element.props.style) ?? {};
+  return { left, top, width, height };
+}
+
+/** Returns the centre of an absolutely positioned element on the screen. */
+export function getScreenCenter(element) {
+  const center = getCenter(getRect(element));
+  for (let node = element.parent; node !== null; node = node.parent) {
+    if (node.type === 'View') {
+      const { left = 0, top = 0 } = getRect(node);
+      center.x += left;
+      center.y += top;
+    }
+  }
+  return center;
+}
+
+export function getControlCenter(label) {
+  return getScreenCenter(screen.getByLabelText(label));
+}
+
+/** Returns the current transform of `container` and of each animated view in it. */
+export function getAnimatedTransforms(container) {
+  return container
+    .findAll(node => node.type === 'View' && node.props.jestAnimatedStyle)
+    .map(view =>
+      Object.assign({}, ...(getAnimatedStyle(view).transform ?? [])),
+    );
+}
+
+export function getHintPosition() {
+  const [{ translateX, translateY }] = getAnimatedTransforms(
+    screen.getByTestId('hint-hand'),
+  );
+  return { x: translateX, y: translateY };
+}
+
+/** Returns a matcher for points within half a dp of `point` on each axis. */
+export function matchPoint({ x, y }) {
+  return { x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) };
+}
