@@ -7,15 +7,19 @@ import { advanceTime } from './system';
 import { createDeviceWithData } from './userData';
 
 const PHONE_SIZE = { width: 390, height: 844 };
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** How long a new screen, or a control that was just tapped, ignores taps. */
 export const TAP_THROTTLE_DURATION = 300;
 
-async function reportSafeArea() {
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+async function setScreenSize(layout) {
   await act(async () => {
-    fireEvent(screen.root, 'insetsChange', {
-      nativeEvent: { frame: { x: 0, y: 0, ...PHONE_SIZE }, insets: NO_INSETS },
+    fireEvent(screen.getByTestId('viewport'), 'layout', {
+      nativeEvent: { layout },
     });
   });
 }
@@ -37,7 +41,7 @@ export async function launchAppOnDevice(device, adapters = {}) {
     ...adapters,
   });
   render(<App services={services} />);
-  await reportSafeArea();
+  await setScreenSize(PHONE_SIZE);
   await advanceTime(TAP_THROTTLE_DURATION);
   return { audio, device };
 }
@@ -53,11 +57,6 @@ export function relaunchApp(device) {
   return launchAppOnDevice(device);
 }
 
-export async function rotateToLandscape() {
-  const layout = { width: PHONE_SIZE.height, height: PHONE_SIZE.width };
-  await act(async () => {
-    fireEvent(screen.getByTestId('viewport'), 'layout', {
-      nativeEvent: { layout },
-    });
-  });
+export function rotateToLandscape() {
+  return setScreenSize({ width: PHONE_SIZE.height, height: PHONE_SIZE.width });
 }

@@ -2,6 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { beginGesture } from './gestureRecognizer';
+import { findAncestor } from './screenQueries';
 
 const ORIGIN = { x: 0, y: 0 };
 const pressedFingers = new Set();
@@ -10,12 +11,8 @@ let nextFingerId = 0;
 afterEach(() => pressedFingers.clear());
 
 function findGesture(element) {
-  if (element === null) {
-    return null;
-  }
-  return element.type === GestureDetector
-    ? element.props.gesture
-    : findGesture(element.parent);
+  const detector = findAncestor(element, node => node.type === GestureDetector);
+  return detector?.props.gesture;
 }
 
 function fireTouchEvent(eventName) {

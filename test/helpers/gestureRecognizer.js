@@ -8,12 +8,15 @@ import { State } from 'react-native-gesture-handler';
 
 // The library's TouchEventType, which it does not export.
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
-const DEFAULT_CONFIG = { maxDurationMs: 500, minDurationMs: 500, maxDist: 10 };
+const DEFAULT_CONFIGS = {
+  TapGestureHandler: { maxDurationMs: 500, maxDist: Infinity },
+  LongPressGestureHandler: { minDurationMs: 500, maxDist: 10 },
+};
 
 /** Begins `gesture` for one finger, and returns { move(point), lift() }. */
 export function beginGesture(gesture, fingerId, startPoint) {
   const { handlerName, handlerTag } = gesture;
-  const config = { ...DEFAULT_CONFIG, ...gesture.config };
+  const config = { ...DEFAULT_CONFIGS[handlerName], ...gesture.config };
   let state = State.UNDETERMINED;
   let point = startPoint;
   let timeoutId;
@@ -35,7 +38,9 @@ export function beginGesture(gesture, fingerId, startPoint) {
   function emitTouch(type) {
     emitEvent('onGestureHandlerEvent', {
       eventType: TOUCH_EVENT_TYPES[type],
-      changedTouches: [{ id: fingerId, ...point }],
+      changedTouches: [
+        { id: fingerId, ...point, absoluteX: point.x, absoluteY: point.y },
+      ],
     });
   }
 

@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Circle, ClipPath, G, Path } from 'react-native-svg';
-
-function findAncestor(element, isMatch) {
-  return isMatch(element) ? element : findAncestor(element.parent, isMatch);
-}
+import { findAncestor } from './screenQueries';
 
 function getStrokeShapes() {
   return screen

@@ -11,6 +11,13 @@ export function getLabels(container, pattern = /./) {
     .map(element => element.props['aria-label']);
 }
 
+/** Returns the nearest of `element` and its ancestors that isMatch, or null. */
+export function findAncestor(element, isMatch) {
+  return element === null || isMatch(element)
+    ? element
+    : findAncestor(element.parent, isMatch);
+}
+
 export function countElements(testId) {
   return screen.queryAllByTestId(testId).length;
 }
@@ -39,8 +46,13 @@ export function getScreenCenter(element) {
   return center;
 }
 
+/** A control without a size of its own fills its nearest sized ancestor. */
 export function getControlCenter(label) {
-  return getScreenCenter(screen.getByLabelText(label));
+  const sizedView = findAncestor(
+    screen.getByLabelText(label),
+    node => node.type === 'View' && getRect(node).width !== undefined,
+  );
+  return getScreenCenter(sizedView);
 }
 
 /** Returns the current transform of `container` and of each animated view in it. */

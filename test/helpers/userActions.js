@@ -1,5 +1,6 @@
 /** What a user does on any screen. A label finds only a visible control. */
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { TAP_THROTTLE_DURATION } from './appLifecycle';
 import { liftFingers, pressControl } from './fingers';
 import { getLabels } from './screenQueries';
@@ -28,8 +29,10 @@ export async function holdControl(label, duration = HOLD_DURATION) {
 }
 
 export async function activateWithScreenReader(label) {
+  const eventName =
+    Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
   await act(async () => {
-    fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText(label), eventName, {
       nativeEvent: { actionName: 'activate' },
     });
   });
