@@ -9,6 +9,7 @@ import GuideMarkers from './GuideMarkers';
 import GuideTrack from './GuideTrack';
 import LiveTrace from './LiveTrace';
 import SolidStrokes from './SolidStrokes';
+import StartDot from './StartDot';
 import TraceDemo from './TraceDemo';
 import WritingLines from './WritingLines';
 
