@@ -1,5 +1,4 @@
 /** Durations are in ms. */
-export const TAP_THROTTLE_DURATION = 300;
 export const CELEBRATION_DURATION = 2400;
 export const STAR_FLIGHT_DURATION = 1200;
 export const HINT_DURATION = 4000;

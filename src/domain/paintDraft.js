@@ -36,8 +36,10 @@ export const EMPTY_DRAFT = {
 
 export const isDraftFull = draft => draft.pointCount >= MAX_POINT_COUNT;
 
+const getPointCount = stroke => stroke.points.length / 2;
+
 function appendStroke(layers, stroke) {
-  const strokePointCount = stroke.points.length / 2;
+  const strokePointCount = getPointCount(stroke);
   const topLayer = layers.at(-1);
   if (!topLayer || topLayer.pointCount >= MAX_LAYER_POINT_COUNT) {
     return [...layers, { strokes: [stroke], pointCount: strokePointCount }];
@@ -86,13 +88,13 @@ function addStroke(draft, stroke) {
     return {
       ...draft,
       liveStroke: { ...liveStroke, points },
-      pointCount: pointCount + 1,
+      pointCount: pointCount + getPointCount(stroke) - 1,
     };
   }
   return {
     ...finishStroke(draft),
     liveStroke: stroke,
-    pointCount: pointCount + stroke.points.length / 2,
+    pointCount: pointCount + getPointCount(stroke),
   };
 }
 

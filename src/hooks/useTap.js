@@ -1,12 +1,12 @@
-import { useContext, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
-import { SPRING, TAP_THROTTLE_DURATION } from '../constants/motion';
+import { SPRING } from '../constants/motion';
 import { EFFECT_CLIPS } from '../content/clipNames';
 import { useServices } from '../context/ServicesContext';
-import { TapGuardContext } from '../context/TapGuardContext';
 import { getDistance } from '../domain/geometry';
 import { getActivationProps } from './accessibility';
+import { useTapGuard } from './useTapGuard';
 
 const MAX_PRESS_DURATION = 5000;
 const MAX_PRESS_DRIFT = 20;
@@ -28,8 +28,7 @@ export function useTap({
   onPress,
 }) {
   const { audio, touchMonitor } = useServices();
-  const isScreenAcceptingTaps = useContext(TapGuardContext);
-  const lastPressTime = useRef(-Infinity);
+  const acceptTap = useTapGuard();
   const [landingPoints] = useState(() => new Map());
   const pressProgress = useSharedValue(0);
 
@@ -40,10 +39,7 @@ export function useTap({
   };
 
   const handleActivation = () => {
-    const time = performance.now();
-    const isThrottled = time - lastPressTime.current < TAP_THROTTLE_DURATION;
-    if (!isDisabled && !isThrottled && isScreenAcceptingTaps()) {
-      lastPressTime.current = time;
+    if (!isDisabled && acceptTap()) {
       onPress();
       // The OS can leave music paused after a call or unplugged headphones.
       audio.updateMusic();

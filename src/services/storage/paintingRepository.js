@@ -47,12 +47,15 @@ export function createPaintingRepository({ storage, createId, getTimestamp }) {
     if (!v.is(PaintingEntrySchema, metadata) || !v.is(StrokesSchema, strokes)) {
       return false;
     }
+    const isWritten = await storage.writeContent(id, {
+      strokes,
+      thumbnailBase64,
+    });
     const thumbnailUri = thumbnailBase64 ? storage.getThumbnailUri(id) : null;
     const paintings = [{ ...metadata, thumbnailUri }, ...getSnapshot()];
 
     const isSaved =
-      (await storage.writeContent(id, { strokes, thumbnailBase64 })) &&
-      commitIndex(paintings.slice(0, MAX_PAINTING_COUNT));
+      isWritten && commitIndex(paintings.slice(0, MAX_PAINTING_COUNT));
     if (!isSaved) {
       await storage.removeContent(id);
       return false;

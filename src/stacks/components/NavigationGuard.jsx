@@ -1,39 +1,34 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
-import { TAP_THROTTLE_DURATION } from '../../constants/motion';
+import { useLayoutEffect, useRef } from 'react';
 import { ROUTES } from '../../constants/routes';
+import { ScreenChangeContext } from '../../context/ScreenChangeContext';
 import { useServices } from '../../context/ServicesContext';
-import { TapGuardContext } from '../../context/TapGuardContext';
 import { useSystemBackBlocker } from '../../hooks/useSystemBackBlocker';
 
 // A stroke that starts at the screen's edge is also Android's back gesture.
-const ROUTES_WITHOUT_SYSTEM_BACK = [ROUTES.home, ROUTES.trace, ROUTES.paint];
+const DRAWING_ROUTES = [ROUTES.trace, ROUTES.paint];
 
-/**
- * The rules of every screen change: the old screen's voice stops, taps are
- * ignored until the new screen has settled, and system Back never exits.
- */
-const NavigationGuard = ({ state, navigation, children }) => {
+/** Stops the voice and notes the time on each screen change, and limits system Back. */
+const NavigationGuard = ({ state, children }) => {
   const { audio } = useServices();
   const { key, name } = state.routes.at(-1);
-  const shownScreen = useRef(null);
+  const screenChangeTime = useRef(null);
 
   // A layout effect runs before the effect that starts the new screen's prompt.
   useLayoutEffect(() => {
-    shownScreen.current = { key, time: performance.now() };
+    screenChangeTime.current = performance.now();
     return audio.stopSpeech;
   }, [audio, key]);
 
-  useSystemBackBlocker(ROUTES_WITHOUT_SYSTEM_BACK.includes(name));
+  // The newest Back listener runs first. This one predates the navigator's, so
+  // it receives only the events that would exit the app from Home.
+  useSystemBackBlocker(true);
+  useSystemBackBlocker(DRAWING_ROUTES.includes(name));
 
-  const isAcceptingTaps = useCallback(() => {
-    const screen = shownScreen.current;
-    const isLeaving = navigation.getState().routes.at(-1).key !== screen.key;
-    return (
-      !isLeaving && performance.now() - screen.time >= TAP_THROTTLE_DURATION
-    );
-  }, [navigation]);
-
-  return <TapGuardContext value={isAcceptingTaps}>{children}</TapGuardContext>;
+  return (
+    <ScreenChangeContext value={screenChangeTime}>
+      {children}
+    </ScreenChangeContext>
+  );
 };
 
 export default NavigationGuard;
