@@ -1,7 +1,8 @@
 /**
  * The clip table: every audio file of the app, keyed by file name.
  * A sentence takes its pitch accent on the word marked `*`, or else on its last
- * word. A question rises at its end unless it has a marked word.
+ * word. A question rises at its end unless it has a marked word. "thee" and
+ * "too" select the unreduced vowels of "the" and "to".
  */
 import {
   defineChime,
@@ -73,10 +74,10 @@ export const CLIPS = {
   prompt_count_objects: defineSpeech("Let's count! Tap *each one."),
   prompt_tap_picture: defineSpeech('Tap the picture!'),
   prompt_tap_object: defineSpeech('Tap *this one!'),
-  prompt_tap_arrow: defineSpeech('Tap the arrow for more!'),
+  prompt_tap_arrow: defineSpeech('Tap thee arrow for more!'),
   prompt_watch_demo: defineSpeech('*Watch me!'),
   prompt_start_trace: defineSpeech('*Your turn! Start at the green dot.'),
-  prompt_follow_arrows: defineSpeech('Follow the arrows!'),
+  prompt_follow_arrows: defineSpeech('Follow thee arrows!'),
   prompt_paint_glyph: defineSpeech('*Colour it in!'),
   prompt_tap_tick: defineSpeech('All done? Tap the tick!'),
   prompt_match_letter: defineSpeech('Find the *letter for', 'continuing'),
@@ -85,7 +86,7 @@ export const CLIPS = {
   prompt_gallery: defineSpeech('Your paintings!'),
   prompt_empty_gallery: defineSpeech("Let's paint a picture!"),
 
-  praise_look: defineSpeech('You *counted to', 'continuing'),
+  praise_look: defineSpeech('You *counted too', 'continuing'),
   praise_trace: defineSpeech('You wrote', 'continuing'),
   praise_paint: defineSpeech('You painted', 'continuing'),
   praise_match: defineSpeech('You found', 'continuing'),

@@ -31,8 +31,8 @@ const CROWD_VOICES = [
 ];
 // Sets the crowd behind the spoken cheer that the app plays over it.
 const CROWD_EFFECTS = 'gain -6 pad 0 1 lowpass 3500 reverb 60';
-const CROWD_LEVEL_DB = -30;
-const APPLAUSE_LEVEL_DB = -28;
+const CROWD_LEVEL_DB = -28;
+const APPLAUSE_LEVEL_DB = -32;
 const APPLAUSE_NOTE = {
   pitch: 'C4',
   startSeconds: 0,

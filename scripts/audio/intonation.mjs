@@ -1,7 +1,7 @@
 /** Gives the voice model's flat pitch the range of child-directed speech. */
 import { evaluateCurve } from './spectrum.mjs';
-import { FRAME_MS } from './vocoder.mjs';
-import { isVowel } from './voiceModel.mjs';
+import { FRAME_MS, isVoiced } from './vocoder.mjs';
+import { isStressedVowel } from './voiceModel.mjs';
 
 /**
  * Apart from medianHz, values are semitones added to the model's pitch: at the
@@ -24,10 +24,10 @@ export function transposePitch(pitchHz, semitones) {
   return pitchHz * 2 ** (semitones / SEMITONES_PER_OCTAVE);
 }
 
-/** Returns the moving average of values over radius elements each side. */
-export function smoothValues(values, radius) {
+function computeMovingAverage(values) {
   return values.map((_, index) => {
-    const span = values.slice(Math.max(0, index - radius), index + radius + 1);
+    const startIndex = Math.max(0, index - SMOOTHING_RADIUS);
+    const span = values.slice(startIndex, index + SMOOTHING_RADIUS + 1);
     return span.reduce((sum, value) => sum + value) / span.length;
   });
 }
@@ -37,14 +37,9 @@ function getMedian(values) {
   return sorted[Math.floor(sorted.length / 2)];
 }
 
-function isVoiced(frame) {
-  return frame.voicingCutoffHz > 0;
-}
-
 function findAccentIndex(frames, accentWord) {
   const startIndex = frames.findIndex(
-    ({ segment }) =>
-      segment.word === accentWord && segment.isStressed && isVowel(segment),
+    ({ segment }) => segment.word === accentWord && isStressedVowel(segment),
   );
   if (startIndex === -1) {
     throw new Error(`accentWord "${accentWord}" has no stressed vowel`);
@@ -77,7 +72,7 @@ export function applyIntonation(frames, intonation, accentWord) {
       evaluateCurve(contour, index),
     ),
   );
-  const pitches = smoothValues(accentedPitches, SMOOTHING_RADIUS);
+  const pitches = computeMovingAverage(accentedPitches);
   const voicedPitches = pitches.filter((_, index) => isVoiced(frames[index]));
   const scale = intonation.medianHz / getMedian(voicedPitches);
   return frames.map((frame, index) => ({

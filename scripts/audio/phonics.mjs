@@ -1,4 +1,5 @@
 /** Renders an isolated speech sound from slices of a carrier syllable. */
+import { BASS_CUT } from './articulation.mjs';
 import { transposePitch } from './intonation.mjs';
 import { trimSilence } from './signal.mjs';
 import {
@@ -8,7 +9,6 @@ import {
   evaluateCurve,
   shiftFormants,
 } from './spectrum.mjs';
-import { BASS_CUT } from './speech.mjs';
 import { FRAME_MS, renderFrames } from './vocoder.mjs';
 import { analyzeText, generateFrames } from './voiceModel.mjs';
 

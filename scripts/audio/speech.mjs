@@ -1,75 +1,55 @@
 /** Renders text as slow, clearly articulated speech. */
-import { INTONATIONS, applyIntonation, smoothValues } from './intonation.mjs';
+import { enhanceArticulation } from './articulation.mjs';
+import { INTONATIONS, applyIntonation } from './intonation.mjs';
 import { appendSilence, concatenateSignals, trimSilence } from './signal.mjs';
-import {
-  amplifySpectrum,
-  blendSpectra,
-  equalizeSpectrum,
-  shiftFormants,
-} from './spectrum.mjs';
 import { FRAME_MS, renderFrames } from './vocoder.mjs';
 import {
   analyzeText,
   generateFrames,
   isSpoken,
+  isStressedVowel,
   isVowel,
 } from './voiceModel.mjs';
 
-/** Reduces the model's first harmonic, which masks its formants. */
-export const BASS_CUT = [
-  [200, -6],
-  [450, -3],
-  [800, 0],
-];
-
 const SENTENCE_ENVELOPE = { levelDb: -22, fadeInMs: 15, fadeOutMs: 40 };
+// An abrupt vowel onset resembles the release of a stop.
+const VOWEL_ONSET_MS = 50;
 const SENTENCE_PAUSE_SECONDS = 0.28;
 
 const DURATION_SCALE = 1.15;
 const STRESSED_VOWEL_SCALE = 1.32;
 const LAX_VOWELS = ['ih', 'eh', 'ah', 'uh'];
 
-// For the stressed vowel of a word that is spoken alone.
+// For the stressed vowel of the accented word.
 const MINIMUM_VOWEL_MS = {
-  lax: 120,
+  lax: 160,
   polysyllable: 150,
   closedSyllable: 200,
-  openSyllable: 380,
+  openSyllable: 340,
 };
 
-// minimumMs applies in full to a monosyllable, and gainDb to unvoiced frames.
-const WEAK_CONSONANTS = {
-  ch: { minimumMs: 170, gainDb: 6 },
-  f: { minimumMs: 170, gainDb: 10 },
-  hh: { minimumMs: 110, gainDb: 6 },
-  jh: { minimumMs: 130, gainDb: 3 },
-  k: { minimumMs: 150, gainDb: 9 },
-  l: { minimumMs: 110, gainDb: 0 },
-  m: { minimumMs: 120, gainDb: 0 },
-  n: { minimumMs: 120, gainDb: 0 },
-  p: { minimumMs: 140, gainDb: 9 },
-  s: { minimumMs: 190, gainDb: 7 },
-  sh: { minimumMs: 190, gainDb: 7 },
-  t: { minimumMs: 140, gainDb: 6 },
-  th: { minimumMs: 150, gainDb: 10 },
-  v: { minimumMs: 120, gainDb: 3 },
-  z: { minimumMs: 150, gainDb: 4 },
+// For a monosyllable. Longer text uses POLYSYLLABLE_CONSONANT_SCALE times these.
+const MINIMUM_CONSONANT_MS = {
+  ch: 170,
+  f: 170,
+  g: 120,
+  hh: 110,
+  jh: 130,
+  k: 150,
+  l: 110,
+  m: 120,
+  n: 120,
+  p: 140,
+  s: 190,
+  sh: 190,
+  t: 140,
+  th: 150,
+  v: 120,
+  z: 150,
 };
 const POLYSYLLABLE_CONSONANT_SCALE = 0.7;
-const VOICED_GAIN_SCALE = 0.3;
-
-// The model's /ih/ and /eh/ are too open, so their first formant is lowered.
-const RAISED_VOWELS = ['ih', 'eh'];
-const RAISED_VOWEL_SHIFTS = [
-  [800, 690],
-  [1700, 1700],
-];
-const RAISED_VOWEL_SMOOTHING_RADIUS = 3;
 
 function getMinimumVowelMs(vowel, spokenSegments) {
-  if (spokenSegments.some(segment => segment.word !== vowel.word)) {
-    return 0;
-  }
   if (LAX_VOWELS.includes(vowel.phone)) {
     return MINIMUM_VOWEL_MS.lax;
   }
@@ -82,24 +62,21 @@ function getMinimumVowelMs(vowel, spokenSegments) {
 }
 
 function getMinimumConsonantMs({ phone }, spokenSegments) {
-  const minimumMs = WEAK_CONSONANTS[phone]?.minimumMs ?? 0;
+  const minimumMs = MINIMUM_CONSONANT_MS[phone] ?? 0;
   const isPolysyllable = spokenSegments.filter(isVowel).length > 1;
   return isPolysyllable ? minimumMs * POLYSYLLABLE_CONSONANT_SCALE : minimumMs;
 }
 
-function getDurationMs(segment, modelMs, spokenSegments) {
-  if (isVowel(segment) && segment.isStressed) {
-    // A lengthened lax vowel is confused with its tense neighbour.
-    const scale = LAX_VOWELS.includes(segment.phone) ? 1 : STRESSED_VOWEL_SCALE;
-    return Math.max(
-      modelMs * scale,
-      getMinimumVowelMs(segment, spokenSegments),
-    );
+function getDurationMs(segment, modelMs, { spokenSegments, accentWord }) {
+  if (!isStressedVowel(segment)) {
+    const minimumMs = getMinimumConsonantMs(segment, spokenSegments);
+    return Math.max(modelMs * DURATION_SCALE, minimumMs);
   }
-  return Math.max(
-    modelMs * DURATION_SCALE,
-    getMinimumConsonantMs(segment, spokenSegments),
-  );
+  // A long lax vowel is confused with the nearest tense vowel.
+  const scale = LAX_VOWELS.includes(segment.phone) ? 1 : STRESSED_VOWEL_SCALE;
+  const isAccented = segment.word === accentWord;
+  const minimumMs = isAccented ? getMinimumVowelMs(segment, spokenSegments) : 0;
+  return Math.max(modelMs * scale, minimumMs);
 }
 
 /** Keeps only as much of the pause at each end as its fade covers. */
@@ -113,44 +90,29 @@ function trimPauses(frames) {
   );
 }
 
-function getConsonantGainDb({ segment, voicingCutoffHz }) {
-  const gainDb = WEAK_CONSONANTS[segment.phone]?.gainDb ?? 0;
-  return voicingCutoffHz > 0 ? gainDb * VOICED_GAIN_SCALE : gainDb;
+function getEnvelope([firstSegment]) {
+  return isVowel(firstSegment)
+    ? { ...SENTENCE_ENVELOPE, fadeInMs: VOWEL_ONSET_MS }
+    : SENTENCE_ENVELOPE;
 }
 
-function enhanceArticulation(frames) {
-  const raisedFractions = smoothValues(
-    frames.map(frame => Number(RAISED_VOWELS.includes(frame.segment.phone))),
-    RAISED_VOWEL_SMOOTHING_RADIUS,
-  );
-  return frames.map((frame, index) => {
-    const raised = shiftFormants(frame.spectrum, RAISED_VOWEL_SHIFTS);
-    const blended = blendSpectra(
-      frame.spectrum,
-      raised,
-      raisedFractions[index],
-    );
-    const amplified = amplifySpectrum(blended, getConsonantGainDb(frame));
-    return { ...frame, spectrum: equalizeSpectrum(amplified, BASS_CUT) };
-  });
-}
-
-function renderSentence(sentence, defaultIntonation) {
-  // Festival would split a hyphenated word into two stressed words.
+function renderSentence(sentence, intonation) {
+  const markedWord = /\*(\w+)/.exec(sentence)?.[1];
+  const isRising = sentence.endsWith('?') && !markedWord;
+  // Festival would stress each half of a hyphenated word as a separate word.
   const segments = analyzeText(sentence.replaceAll(/[*-]/g, ''));
   const spokenSegments = segments.filter(isSpoken);
+  const accentWord = markedWord ?? spokenSegments.at(-1).word;
   const modelFrames = generateFrames(segments, (segment, modelMs) =>
-    getDurationMs(segment, modelMs, spokenSegments),
+    getDurationMs(segment, modelMs, { spokenSegments, accentWord }),
   );
-  const markedWord = /\*(\w+)/.exec(sentence)?.[1];
-  const frames = applyIntonation(
-    enhanceArticulation(trimPauses(modelFrames)),
-    INTONATIONS[
-      sentence.endsWith('?') && !markedWord ? 'question' : defaultIntonation
-    ],
-    markedWord ?? spokenSegments.at(-1).word,
+  const pitchedFrames = applyIntonation(
+    trimPauses(modelFrames),
+    isRising ? INTONATIONS.question : INTONATIONS[intonation],
+    accentWord,
   );
-  return trimSilence(renderFrames(frames, SENTENCE_ENVELOPE));
+  const frames = enhanceArticulation(pitchedFrames);
+  return trimSilence(renderFrames(frames, getEnvelope(spokenSegments)));
 }
 
 /** intonation is a key of INTONATIONS. clips.mjs describes the text markup. */

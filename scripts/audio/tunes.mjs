@@ -25,7 +25,7 @@ export const TWINKLE_TWINKLE = {
 };
 
 const LIGHTLY_ROW_REFRAIN = {
-  melody: 'D5 B4 B4:2 | C5 A4 A4:2 | G4 B4 D5 D5 | G4:4',
+  melody: 'D6 B5 B5:2 | C6 A5 A5:2 | G5 B5 D6 D6 | G5:4',
   chords: 'G D G G',
 };
 
@@ -35,15 +35,15 @@ export const LIGHTLY_ROW = {
   beatsPerMinute: 84,
   beatsPerBar: 4,
   arpeggio: [0, 2, 1, 2, 0, 2, 1, 2],
-  voicings: { G: 'G3 B3 D4', D: 'F#3 A3 D4' },
+  voicings: { G: 'G4 B4 D5', D: 'F#4 A4 D5' },
   phrases: [
     {
-      melody: 'D5 B4 B4:2 | C5 A4 A4:2 | G4 A4 B4 C5 | D5 D5 D5:2',
+      melody: 'D6 B5 B5:2 | C6 A5 A5:2 | G5 A5 B5 C6 | D6 D6 D6:2',
       chords: 'G D G G',
     },
     LIGHTLY_ROW_REFRAIN,
     {
-      melody: 'A4 A4 A4 A4 | A4 B4 C5:2 | B4 B4 B4 B4 | B4 C5 D5:2',
+      melody: 'A5 A5 A5 A5 | A5 B5 C6:2 | B5 B5 B5 B5 | B5 C6 D6:2',
       chords: 'D D G G',
     },
     LIGHTLY_ROW_REFRAIN,
@@ -56,28 +56,28 @@ export const BRAHMS_LULLABY = {
   beatsPerMinute: 66,
   beatsPerBar: 3,
   arpeggio: [0, 1, 2],
-  voicings: { F: 'F3 A3 C4', C7: 'G3 Bb3 E4', Bb: 'F3 Bb3 D4' },
+  voicings: { F: 'F4 A4 C5', C: 'G4 Bb4 E5', Bb: 'F4 Bb4 D5' },
   phrases: [
     {
-      melody: '-:2 A4:0.5 A4:0.5 | C5:1.5 A4:0.5 A4 | C5:2 A4:0.5 C5:0.5',
+      melody: '-:2 A5:0.5 A5:0.5 | C6:1.5 A5:0.5 A5 | C6:2 A5:0.5 C6:0.5',
       chords: 'F F F',
     },
     {
-      melody: 'F5 E5:1.5 D5:0.5 | D5 C5 G4:0.5 A4:0.5 | Bb4 G4 G4:0.5 A4:0.5',
-      chords: 'F C7 C7',
+      melody: 'F6 E6:1.5 D6:0.5 | D6 C6 G5:0.5 A5:0.5 | Bb5 G5 G5:0.5 A5:0.5',
+      chords: 'F C C',
     },
     {
-      melody: 'Bb4:2 G4:0.5 Bb4:0.5 | E5:0.5 D5:0.5 C5 E5 | F5:2 F4:0.5 F4:0.5',
-      chords: 'C7 C7 F',
+      melody: 'Bb5:2 G5:0.5 Bb5:0.5 | E6:0.5 D6:0.5 C6 E6 | F6:2 F5:0.5 F5:0.5',
+      chords: 'C C F',
     },
     {
-      melody: 'F5:2 D5:0.5 Bb4:0.5 | C5:2 A4:0.5 F4:0.5 | Bb4 C5 D5',
-      chords: 'Bb F C7',
+      melody: 'F6:2 D6:0.5 Bb5:0.5 | C6:2 A5:0.5 F5:0.5 | Bb5 C6 D6',
+      chords: 'Bb F C',
     },
     {
-      melody: 'C5:2 F4:0.5 F4:0.5 | F5:2 D5:0.5 Bb4:0.5 | C5:2 A4:0.5 F4:0.5',
+      melody: 'C6:2 F5:0.5 F5:0.5 | F6:2 D6:0.5 Bb5:0.5 | C6:2 A5:0.5 F5:0.5',
       chords: 'F Bb F',
     },
-    { melody: 'Bb4 A4 G4 | F4:3', chords: 'C7 F' },
+    { melody: 'Bb5 A5 G5 | F5:3', chords: 'C F' },
   ],
 };

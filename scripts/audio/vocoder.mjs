@@ -41,6 +41,10 @@ export function runSptk(command, options, input, filePaths = []) {
   return decodeFloats(runProgram('sptk', sptkArguments, input).stdout);
 }
 
+export function isVoiced(frame) {
+  return frame.voicingCutoffHz > 0;
+}
+
 function createPulseTrain(frames) {
   const pulseRate = SAMPLE_RATE * PULSE_OVERSAMPLING;
   const periods = Float32Array.from(frames, frame => pulseRate / frame.pitchHz);

@@ -18,10 +18,12 @@ import { FRAME_MS, VOICED_CUTOFF_HZ, runSptk } from './vocoder.mjs';
 // Fixed by the header of the voice file.
 const MEL_CEPSTRUM_ORDER = 44;
 const MEL_WARPING_ALPHA = 0.45;
+
 const LABEL_TICKS_PER_MS = 10000;
+const USE_LABEL_TIMES_FLAG = '-vp';
 
 // hts_engine scales each utterance to the spectral variance of a sentence,
-// which distorts a lone word. This text is synthesised first and discarded.
+// which distorts a lone word. This text is appended and then discarded.
 const CONTEXT_TEXT =
   'She said the children should choose five big yellow books for us.';
 
@@ -99,14 +101,14 @@ function createTimedLabels(segments, getDurationMs) {
   });
 }
 
-function createFrames({ melCepstra, logPitches }) {
+function createFrames({ melCepstra, logPitches }, frameCount) {
   const spectra = runSptk(
     'mgc2sp',
     { a: MEL_WARPING_ALPHA, m: MEL_CEPSTRUM_ORDER, l: FFT_SIZE },
-    melCepstra,
+    melCepstra.subarray(0, frameCount * (MEL_CEPSTRUM_ORDER + 1)),
   );
   // hts_engine marks an unvoiced frame with a negative log pitch.
-  return Array.from(logPitches, (logPitch, index) => ({
+  return Array.from(logPitches.subarray(0, frameCount), (logPitch, index) => ({
     spectrum: spectra.subarray(index * BIN_COUNT, (index + 1) * BIN_COUNT),
     pitchHz: Math.exp(logPitch),
     voicingCutoffHz: logPitch > 0 ? VOICED_CUTOFF_HZ : 0,
@@ -118,16 +120,15 @@ function createFrames({ melCepstra, logPitches }) {
  * getDurationMs(segment, modelMs) can replace the model's phone durations.
  */
 export function generateFrames(segments, getDurationMs = (_, ms) => ms) {
-  const contextSegments = analyzeText(CONTEXT_TEXT);
-  const labelLines = createTimedLabels(
-    [...contextSegments, ...segments],
-    (segment, modelMs) =>
-      segments.includes(segment) ? getDurationMs(segment, modelMs) : modelMs,
-  );
-  const output = runEngine(labelLines, ['-vp']);
-  const frames = createFrames(output);
+  const labelLines = [
+    ...createTimedLabels(segments, getDurationMs),
+    ...analyzeText(CONTEXT_TEXT).map(segment => segment.label),
+  ];
+  const output = runEngine(labelLines, [USE_LABEL_TIMES_FLAG]);
+  const frameCount = output.timings[segments.length - 1].endMs / FRAME_MS;
+  const frames = createFrames(output, frameCount);
   return segments.flatMap((segment, index) => {
-    const { startMs, endMs } = output.timings[contextSegments.length + index];
+    const { startMs, endMs } = output.timings[index];
     return frames
       .slice(startMs / FRAME_MS, endMs / FRAME_MS)
       .map(frame => ({ ...frame, segment }));
@@ -136,6 +137,10 @@ export function generateFrames(segments, getDurationMs = (_, ms) => ms) {
 
 export function isVowel({ phone }) {
   return /^[aeiou]/.test(phone);
+}
+
+export function isStressedVowel(segment) {
+  return segment.isStressed && isVowel(segment);
 }
 
 export function isSpoken({ phone }) {
