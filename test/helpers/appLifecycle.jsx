@@ -3,10 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createServices } from '../../src/services/createServices';
 import { createFakeAudio } from '../fakes/fakeAudioPlayer';
-import { advanceTime } from './system';
+import { advanceTime, PHONE_SIZE } from './system';
 import { createDeviceWithData } from './userData';
-
-const PHONE_SIZE = { width: 390, height: 844 };
 
 /** How long a new screen, or a control that was just tapped, ignores taps. */
 export const TAP_THROTTLE_DURATION = 300;

@@ -1,17 +1,19 @@
 /** Stands in for the phone's clock, app state, back button and measurements. */
 import { act } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, View } from 'react-native';
+import { createViewport } from '../../src/domain/viewport';
+import { getPickerLayout } from '../../src/screens/picker/pickerLayout';
 
 const APP_STATE_EVENT = 'appStateChange';
 // Promises settle and React renders only between clock steps.
 const CLOCK_STEP = 50;
 const FRAME_INTERVAL = 100;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/**
- * The width and height that every view measures. A list is therefore one row
- * high and renders few tiles, which keeps the tests fast.
- */
-export const MEASURED_VIEW_SIZE = 400;
+export const PHONE_SIZE = { width: 390, height: 844 };
+export const PICKER_GRID = getPickerLayout(
+  createViewport(PHONE_SIZE, NO_INSETS),
+).grid;
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
@@ -19,8 +21,10 @@ AppState.addEventListener.mockImplementation((eventName, listener) =>
   DeviceEventEmitter.addListener(APP_STATE_EVENT, listener),
 );
 
+// Only FlashList measures views. A list that is one row high renders few tiles,
+// which keeps the tests fast.
 View.prototype.measureLayout.mockImplementation((ancestor, onSuccess) =>
-  onSuccess(0, 0, MEASURED_VIEW_SIZE, MEASURED_VIEW_SIZE),
+  onSuccess(0, 0, PICKER_GRID.rect.width, PICKER_GRID.cellSize),
 );
 
 // When imported under Jest, Worklets installs a version that runs at 1000 fps.

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { TAP_THROTTLE_DURATION } from './appLifecycle';
 import { liftFingers, pressControl } from './fingers';
 import { getLabels } from './screenQueries';
-import { advanceTime, MEASURED_VIEW_SIZE } from './system';
+import { advanceTime, PICKER_GRID } from './system';
 
 const HOLD_DURATION = 3000;
 const MAX_PICKER_ROW_COUNT = 24;
@@ -54,7 +54,7 @@ export async function scrollToTile(label) {
     if (row > MAX_PICKER_ROW_COUNT) {
       throw new Error(`The Picker has no tile with the label "${label}".`);
     }
-    await scrollPicker(row * MEASURED_VIEW_SIZE);
+    await scrollPicker(row * PICKER_GRID.cellSize);
     getTileLabels().forEach(tileLabel => seenLabels.add(tileLabel));
   }
   return [...seenLabels];

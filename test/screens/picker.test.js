@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { CLIP_DURATION } from '../fakes/fakeAudioPlayer';
 import { traceGlyph } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
-import { getLabels } from '../helpers/screenQueries';
-import { advanceTime } from '../helpers/system';
+import { getControlCenter, getLabels } from '../helpers/screenQueries';
+import { advanceTime, PICKER_GRID } from '../helpers/system';
 import {
   openItem,
   scrollPicker,
@@ -17,16 +17,23 @@ const CAPITALS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const SMALL_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const LETTER_PAIRS = CAPITALS.map(letter => letter + letter.toLowerCase());
 const NUMBERS = [...'123456789', '10'];
+// FlashList rounds each row to a pixel, which adds up to a few dp.
+const MAX_OFFSET_ERROR = 5;
 
 function isTileSuggested(label) {
   const tile = screen.getByLabelText(label);
   return within(tile).queryByTestId('suggestion-ring') !== null;
 }
 
-/** Sends the scroll event with which a native list answers scrollTo. */
-function applyRequestedScroll() {
+function getRequestedOffset() {
   const [{ y }] = ScrollView.prototype.scrollTo.mock.lastCall;
-  return scrollPicker(y);
+  return y;
+}
+
+/** Returns the scroll offset that puts a tile's row at the top of the list. */
+function getRowOffset(label) {
+  const { rect, cellSize } = PICKER_GRID;
+  return getControlCenter(label).y - cellSize / 2 - rect.top;
 }
 
 test.each([
@@ -106,18 +113,28 @@ test('the Picker opens at the first item without a star', async () => {
   await launchApp({ entries: createStarredEntries('trace', CAPITALS) });
 
   await tapControl('Trace');
-  await applyRequestedScroll();
+  await scrollPicker(getRequestedOffset());
 
-  expect(isTileSuggested('a')).toBe(true);
+  const offsetError = Math.abs(getRequestedOffset() - getRowOffset('a'));
+  expect(offsetError).toBeLessThan(MAX_OFFSET_ERROR);
 });
 
-test('a section button scrolls to where that section is selected', async () => {
-  await launchApp();
-  await tapControl('Trace');
-  expect(screen.getByLabelText('Numbers')).not.toBeSelected();
+describe('a section button', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await tapControl('Trace');
+    await tapControl('Numbers');
+    await scrollPicker(getRequestedOffset());
+  });
 
-  await tapControl('Numbers');
-  await applyRequestedScroll();
+  test('scrolls to the first item of its section', () => {
+    const offsetError = Math.abs(getRequestedOffset() - getRowOffset('1'));
+    expect(offsetError).toBeLessThan(MAX_OFFSET_ERROR);
+  });
 
-  expect(screen.getByLabelText('Numbers')).toBeSelected();
+  test('becomes the only selected button', () => {
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(
+      'Numbers',
+    );
+  });
 });
