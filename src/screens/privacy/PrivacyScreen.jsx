@@ -15,7 +15,13 @@ const STATEMENTS = [
   { name: 'permissions', icon: faLock, palette: COLORS.purple },
   { name: 'adverts', icon: faBan, palette: COLORS.red },
 ];
-const CREDITS = ['pictures', 'icons', 'font', 'voice', 'instruments'];
+const CREDITS = [
+  { name: 'pictures' },
+  { name: 'icons' },
+  { name: 'font' },
+  { name: 'voice', hasTerms: true },
+  { name: 'instruments', hasTerms: true },
+];
 
 const PrivacyScreen = () => {
   const { t } = useTranslation();
@@ -49,7 +55,7 @@ const PrivacyScreen = () => {
 
   const credits = (
     <Section title={t('privacy.creditsTitle')}>
-      {CREDITS.map(name => (
+      {CREDITS.map(({ name, hasTerms }) => (
         <View key={name} className="py-2.5">
           <Text className="font-display text-base text-ink">
             {t(`privacy.credits.${name}.title`)}
@@ -57,6 +63,11 @@ const PrivacyScreen = () => {
           <Text className="font-body text-sm text-ink-soft">
             {t(`privacy.credits.${name}.notice`)}
           </Text>
+          {hasTerms && (
+            <Text className="pt-2 font-body text-xs text-ink-soft">
+              {t(`privacy.credits.${name}.terms`)}
+            </Text>
+          )}
         </View>
       ))}
     </Section>
