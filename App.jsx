@@ -30,10 +30,7 @@ const App = ({ services }) => {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider
-        initialMetrics={initialWindowMetrics}
-        testID="safe-area"
-      >
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <View
             className="flex-1"

@@ -7,6 +7,7 @@ import { captureThumbnail } from '../src/adapters/viewCapture';
 import { FONTS } from '../src/constants/tokens';
 import { createServices } from '../src/services/createServices';
 import { ignoreInterruptedPlayback } from './browserAudio';
+import { reportMouseAsFinger } from './browserMouse';
 import { createBrowserStorage } from './browserStorage';
 import { createScenarioAdapters } from './scenarioAdapters';
 
@@ -29,6 +30,8 @@ const services = createServices({
     ? createScenarioAdapters(scenarioNames)
     : createBrowserStorage()),
 });
+
+reportMouseAsFinger(services.touchMonitor);
 
 const PreviewApp = () => <App services={services} />;
 

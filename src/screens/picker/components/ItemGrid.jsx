@@ -9,8 +9,6 @@ import SectionTabs from './SectionTabs';
 
 const MAX_STAGGER_INDEX = 5;
 
-const getCellType = cell => (cell.itemId === null ? 'spacer' : 'tile');
-
 const ItemGrid = ({ activity, layout: { tabBar, grid }, onSelect }) => {
   const {
     sections,
@@ -56,7 +54,6 @@ const ItemGrid = ({ activity, layout: { tabBar, grid }, onSelect }) => {
         <FlashList
           {...listProps}
           renderItem={renderCell}
-          getItemType={getCellType}
           showsVerticalScrollIndicator={false}
           testID="picker-grid"
         />
