@@ -23,6 +23,7 @@ for (const [name, interruptApp] of Object.entries(INTERRUPTIONS)) {
     await app.findByTestId('gate-scrim').waitFor();
 
     await interruptApp(app);
+    await app.flushLayout();
     await page.clock.fastForward(HOLD_DURATION);
 
     await expect(app.findByTestId('gate-scrim')).toBeHidden();

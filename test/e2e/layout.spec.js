@@ -79,11 +79,6 @@ function expectUsableTargets(app, targetLabel) {
   });
 }
 
-async function expectUnclippedTexts(app, texts) {
-  await expect(texts).not.toHaveCount(0);
-  await expectNoViolations(app, () => texts.evaluateAll(findClippedTexts));
-}
-
 // Without entrance animations, every target is at its resting size.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -122,7 +117,8 @@ for (const [name, { title, taps }] of Object.entries(GROWN_UP_SCREENS)) {
       // A phone shrinks the title to fit; the browser has no adjustsFontSizeToFit.
       await texts.filter({ hasNotText: title }).evaluateAll(doubleFontSizes);
 
-      await expectUnclippedTexts(app, texts);
+      await expect(texts).not.toHaveCount(0);
+      await expectNoViolations(app, () => texts.evaluateAll(findClippedTexts));
     });
   });
 }
@@ -141,5 +137,9 @@ test('the Gate’s instruction at 200% is whole at every size', async ({
 
   await instruction.evaluateAll(doubleFontSizes);
 
-  await expectUnclippedTexts(app, instruction);
+  await expectNoViolations(app, async () => {
+    await app.flushLayout();
+    return instruction.evaluateAll(findClippedTexts);
+  });
+  await expect(instruction).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { containsPoint } from '../../src/domain/rect';
-import { createDragPath } from './helpers/appDriver';
+import { createDragPath, getRect } from './helpers/appDriver';
 import { expect, test } from './helpers/fixtures';
 import { expectChoiceAt } from './helpers/matchChoices';
 
@@ -71,15 +71,13 @@ test('the right choice stays on the target after its drop', async ({
   await page.clock.install();
   await app.launchApp('match-letter');
   await app.tapControl('Match');
-  const target = await app
-    .findByLabel('Find the match for lion')
-    .evaluate(element => element.getBoundingClientRect().toJSON());
+  const target = await getRect(app.findByLabel('Find the match for lion'));
   await app.startDrag(await app.getChoicePath('L'));
   await app.pauseClock();
 
   await app.liftFinger();
   await app.waitForRender();
-  await page.clock.runFor(SNAP_DURATION);
+  await app.advanceClock(SNAP_DURATION);
 
   expect(containsPoint(target, await app.getCenter('Choice L'))).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { resamplePoints } from '../../src/domain/geometry';
 import { expect, test } from './helpers/fixtures';
 import {
   getPaintedBandCenters,
@@ -5,6 +6,13 @@ import {
 } from './helpers/paintPixels';
 
 const LINE_X_VALUES = [0.25, 0.35, 0.45, 0.55, 0.65, 0.75];
+// In dp. One step takes a finger further than a settling thumb slides.
+const LONG_DRAG_STEP = 40;
+// The first screen then takes longer to mount than taps are ignored for.
+const SLOW_PHONE_CPU_RATE = 8;
+
+const setCpuSlowdown = (app, rate) =>
+  app.session.send('Emulation.setCPUThrottlingRate', { rate });
 
 /** Moves one finger along each path, in alternate steps, and lifts them together. */
 async function dragTogether(app, paths) {
@@ -44,9 +52,10 @@ test('a second moving finger does not disturb a traced stroke', async ({
   app,
 }) => {
   await app.openItem('Trace', 'L');
+  const stem = resamplePoints(await app.getStrokePath('L', 0), LONG_DRAG_STEP);
   const strayPath = (await getLinePath(app, 0.4)).reverse();
 
-  await dragTogether(app, [await app.getStrokePath('L', 0), strayPath]);
+  await dragTogether(app, [stem, strayPath]);
 
   await expect(app.findByLabel('Trace L: 1 of 2 strokes done')).toBeVisible();
 });
@@ -55,7 +64,10 @@ test('two tiles pressed together open one screen', async ({ app }) => {
   await app.pressFinger(await app.getCenter('Trace'), 0);
   await app.pressFinger(await app.getCenter('Match'), 1);
 
+  await setCpuSlowdown(app, SLOW_PHONE_CPU_RATE);
   await app.liftAllFingers();
+  await app.waitForRender();
+  await setCpuSlowdown(app, 1);
 
   await app.waitForTapGuard();
   await app.tapControl('Back');

@@ -109,7 +109,7 @@ test.describe('saving', () => {
     await app.pauseClock();
     await app.tapControl('Done');
     await expect(async () => {
-      await page.clock.runFor(CLOCK_STEP);
+      await app.advanceClock(CLOCK_STEP);
       expect(await app.findByLabel('Gallery').count()).toBe(1);
     }).toPass({ intervals: [250] });
     await page.clock.resume();

@@ -43,11 +43,14 @@ test('music that was switched off stays silent after a reload', async ({
   expect(await audioLog.getStartedClipNames('music')).toEqual([]);
 });
 
-test('a painting survives a reload', async ({ app, page }) => {
+test('a painting survives a reload', async ({ app }) => {
   await app.openItem('Paint', 'B');
   await app.paintLine(0.3);
   await app.waitForRender();
-  const expectedPath = await page.getByTestId('paint-stroke').getAttribute('d');
+  const expectedPath = await app
+    .findByTestId('paint-box')
+    .getByTestId('paint-stroke')
+    .getAttribute('d');
   await app.tapControl('Done');
   await app.findByLabel('Gallery').waitFor();
 

@@ -9,6 +9,7 @@ import { findStorageViolations } from './helpers/storedData';
 const ACTION_COUNT = Number(process.env.RANDOM_ACTION_COUNT ?? 300);
 const SEED = Number(process.env.RANDOM_SEED ?? 20270110);
 const ACTIONS_PER_ROUND = 50;
+const PROGRESS_LOG_INTERVAL = 500;
 const TIMEOUT_PER_ACTION = 3000;
 
 // The first pattern that matches a visible accessibility label names the screen.
@@ -87,6 +88,9 @@ async function runRandomInput(app) {
     const screenName = await getScreenName(app.page);
     actionCounts[screenName] = (actionCounts[screenName] ?? 0) + 1;
     await performRandomAction();
+    if ((index + 1) % PROGRESS_LOG_INTERVAL === 0) {
+      console.log(`Performed ${index + 1} of ${ACTION_COUNT} actions.`);
+    }
   }
   await returnHome(app);
   return actionCounts;

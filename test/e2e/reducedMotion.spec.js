@@ -1,10 +1,5 @@
 import { expect, test } from './helpers/fixtures';
 
-async function advanceClock(app, duration) {
-  await app.page.clock.runFor(duration);
-  await app.waitForRender();
-}
-
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 // A stepped clock shows the middle of a motion however slow the machine is.
@@ -21,15 +16,15 @@ test.describe('holding the gear under Reduce Motion', () => {
   });
 
   test('Settings opens only after the full 3 seconds', async ({ app }) => {
-    await advanceClock(app, 2900);
+    await app.advanceClock(2900);
     await expect(app.findByTestId('gate-scrim')).toBeVisible();
 
-    await advanceClock(app, 200);
+    await app.advanceClock(200);
     await expect(app.findByText('Grown-up settings')).toBeVisible();
   });
 
   test('the ring is half full after 1.5 seconds', async ({ app, page }) => {
-    await advanceClock(app, 1500);
+    await app.advanceClock(1500);
 
     const emptyFraction = await page
       .locator('circle[stroke-dashoffset]')
@@ -55,7 +50,7 @@ test.describe('the Trace demo of L under Reduce Motion', () => {
       { x: 0, y: 0.7 },
     ]);
 
-    await advanceClock(app, 900);
+    await app.advanceClock(900);
 
     const { y, height } = await app.findByTestId('demo-pea').boundingBox();
     expect(y + height / 2).toBeGreaterThan(upperLimit.y);
@@ -66,11 +61,11 @@ test.describe('the Trace demo of L under Reduce Motion', () => {
     app,
   }) => {
     // The second stroke starts its timer in a render, so it needs its own step.
-    await advanceClock(app, 2000);
-    await advanceClock(app, 1000);
+    await app.advanceClock(2000);
+    await app.advanceClock(1000);
     await expect(app.findByTestId('demo-pea')).toBeVisible();
 
-    await advanceClock(app, 1000);
+    await app.advanceClock(1000);
     await expect(app.findByTestId('start-dot')).toBeVisible();
   });
 });

@@ -15,6 +15,10 @@ export const HOLD_DURATION = 3300;
 /** Returns touch positions along straight lines through `corners`. */
 export const createDragPath = corners => resamplePoints(corners, DRAG_STEP);
 
+/** Returns an element's DOMRect fields, without scrolling it into view. */
+export const getRect = locator =>
+  locator.evaluate(element => element.getBoundingClientRect().toJSON());
+
 /** Plays the preview by touch, finding controls by their accessibility labels. */
 export function createAppDriver(page, session) {
   const touchscreen = createTouchscreen(page, session);

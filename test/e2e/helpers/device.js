@@ -39,6 +39,8 @@ export function createDevice(page, session) {
   async function setScreen({ width, height, insets = {} }) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    // onLayout first reports the size, and only then does the app render for it.
+    await waitForRender();
     await waitForRender();
   }
 
@@ -63,6 +65,15 @@ export function createDevice(page, session) {
     await page.clock.pauseAt(pageTime + CLOCK_PAUSE_OFFSET);
   }
 
+  /** Fires the timers and animation frames of the next `duration` ms. */
+  async function advanceClock(duration) {
+    await page.clock.runFor(duration);
+    await waitForRender();
+  }
+
+  /** On a paused clock, fires the zero-delay timer through which onLayout reports. */
+  const flushLayout = () => advanceClock(1);
+
   return {
     waitForRender,
     waitForDuration,
@@ -71,5 +82,7 @@ export function createDevice(page, session) {
     enterBackground,
     enterForeground,
     pauseClock,
+    advanceClock,
+    flushLayout,
   };
 }

@@ -7,7 +7,7 @@ const SCENARIO_ERROR_TEXT = 'failed in the render-error scenario';
 
 function collectErrors(page) {
   const errors = [];
-  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  page.on('pageerror', error => errors.push(error.stack || error.message));
   page.on('console', message => {
     if (message.type() === 'error') {
       errors.push(`${message.text()} (${message.location().url})`);

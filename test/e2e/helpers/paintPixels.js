@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 import { CRAYON_COLORS } from '../../../src/constants/tokens';
 import { BOX_UNITS, getGlyph } from '../../../src/domain/glyphGeometry';
 import { containsPoint, insetRect } from '../../../src/domain/rect';
+import { getRect } from './appDriver';
 
 // Lengths in box units. Samples on the outline or its antialiasing are skipped.
 const SAMPLE_SPACING = 20;
@@ -58,9 +59,6 @@ async function readSamples(page, itemId, { image, box, canvas }) {
       isPainted: isRedPixel(image, getPixel(sample)),
     }));
 }
-
-const getRect = locator =>
-  locator.evaluate(element => element.getBoundingClientRect().toJSON());
 
 /**
  * Samples a screenshot of the Paint canvas for the red crayon. Returns
