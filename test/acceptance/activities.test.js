@@ -6,17 +6,20 @@ import { CLIP_DURATION } from '../fakes/fakeAudioPlayer';
 import {
   CELEBRATION_DURATION,
   drawStroke,
-  dropChoice,
-  getChoiceCenter,
-  getChoiceTransform,
-  getSlotCenter,
   getStrokePoints,
-  getTargetRect,
   NARRATION_DURATION,
   traceGlyph,
   waitForDemoEnd,
 } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
+import {
+  CHOICE_MOTION_DURATION,
+  dropChoice,
+  getChoiceCenter,
+  getChoiceTransform,
+  getSlotCenter,
+  getTargetRect,
+} from '../helpers/matchActions';
 import { getPaintClipPaths } from '../helpers/paintQueries';
 import { countElements, getRect, matchPoint } from '../helpers/screenQueries';
 import { loadUserData } from '../helpers/storageDevice';
@@ -163,8 +166,6 @@ describe('check 7: empty painting', () => {
 });
 
 describe('check 8: wrong match', () => {
-  const MOTION_DURATION = 2000;
-
   beforeEach(async () => {
     await launchApp();
     await tapControl('Match');
@@ -173,7 +174,7 @@ describe('check 8: wrong match', () => {
   test('a wrong choice wiggles to both sides', async () => {
     await dropChoice('B');
 
-    const angles = await sampleFrames(MOTION_DURATION, () =>
+    const angles = await sampleFrames(CHOICE_MOTION_DURATION, () =>
       parseFloat(getChoiceTransform('B').rotate),
     );
 
@@ -183,7 +184,7 @@ describe('check 8: wrong match', () => {
 
   test('a wrong choice returns to its slot', async () => {
     await dropChoice('B');
-    await advanceTime(MOTION_DURATION);
+    await advanceTime(CHOICE_MOTION_DURATION);
 
     expect(getChoiceCenter('B')).toEqual(matchPoint(getSlotCenter('B')));
   });
@@ -199,7 +200,7 @@ describe('check 8: wrong match', () => {
     const choice = getRect(screen.getByLabelText('Choice A'));
 
     await dropChoice('A', { x: target.left + 1, y: target.top + 1 });
-    await advanceTime(MOTION_DURATION);
+    await advanceTime(CHOICE_MOTION_DURATION);
 
     const interior = insetRect(target, choice.width / 2);
     expect(containsPoint(interior, getChoiceCenter('A'))).toBe(true);

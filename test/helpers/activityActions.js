@@ -1,13 +1,12 @@
-/** What a child does inside the four activities. */
 import { screen, within } from '@testing-library/react-native';
 import { convertFromBoxPoint, getGlyph } from '../../src/domain/glyphGeometry';
-import { getCenter } from '../../src/domain/rect';
-import { liftFingers, moveFinger, pressControl, pressFinger } from './fingers';
 import {
-  getAnimatedTransforms,
-  getControlCenter,
-  getRect,
-} from './screenQueries';
+  liftFingers,
+  moveFinger,
+  pressBackground,
+  pressFinger,
+} from './fingers';
+import { getRect } from './screenQueries';
 import { advanceTime } from './system';
 import { tapControl } from './userActions';
 
@@ -30,6 +29,12 @@ export async function waitUntil(isDone) {
     }
     await advanceTime(POLL_INTERVAL);
   }
+}
+
+/** Restarts the idle countdown with a touch, and lets it expire. */
+export async function waitForHint() {
+  await liftFingers(await pressBackground());
+  await advanceTime(IDLE_TIMEOUT);
 }
 
 export async function swipeToNextCard() {
@@ -92,36 +97,4 @@ export function paintInsideGlyph(itemId) {
 export async function savePainting(itemId) {
   await paintInsideGlyph(itemId);
   await tapControl('Done');
-}
-
-export function getTargetRect() {
-  return getRect(screen.getByLabelText(/^Find the match/));
-}
-
-export function getSlotCenter(itemId) {
-  return getControlCenter(`Choice ${itemId}`);
-}
-
-export function getChoiceTransform(itemId) {
-  return getAnimatedTransforms(screen.getByLabelText(`Choice ${itemId}`))[0];
-}
-
-/** Returns where a choice is drawn, which a drag moves away from its slot. */
-export function getChoiceCenter(itemId) {
-  const { x, y } = getSlotCenter(itemId);
-  const { translateX, translateY } = getChoiceTransform(itemId);
-  return { x: x + translateX, y: y + translateY };
-}
-
-/** Drags a choice's centre to a screen point. Resolves to the pressed finger. */
-export async function dragChoice(itemId, point = getCenter(getTargetRect())) {
-  const center = getSlotCenter(itemId);
-  const finger = await pressControl(`Choice ${itemId}`);
-  await moveFinger(finger, { x: point.x - center.x, y: point.y - center.y });
-  return finger;
-}
-
-/** `point` defaults to the centre of the target. */
-export async function dropChoice(itemId, point) {
-  await liftFingers(await dragChoice(itemId, point));
 }

@@ -41,10 +41,10 @@ export async function launchAppOnDevice(device, adapters = {}) {
   render(<App services={services} />);
   await setScreenSize(PHONE_SIZE);
   await advanceTime(TAP_THROTTLE_DURATION);
-  return { audio, device };
+  return { audio, device, services };
 }
 
-/** createDeviceWithData defines `userData`. Resolves to { audio, device }. */
+/** Launches on a new device. createDeviceWithData defines `userData`. */
 export function launchApp(userData, adapters) {
   return launchAppOnDevice(createDeviceWithData(userData), adapters);
 }

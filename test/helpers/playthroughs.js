@@ -1,9 +1,9 @@
 import {
-  dropChoice,
   NARRATION_DURATION,
   savePainting,
   traceGlyph,
 } from './activityActions';
+import { dropChoice } from './matchActions';
 import { advanceTime } from './system';
 import { openItem, tapControl } from './userActions';
 

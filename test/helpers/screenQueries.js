@@ -1,4 +1,4 @@
-/** Reads the visible screen. Screens lower in the stack are never matched. */
+/** Reads the rendered tree. A label or testID matches only the visible screen. */
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -62,6 +62,15 @@ export function getAnimatedTransforms(container) {
     .map(view =>
       Object.assign({}, ...(getAnimatedStyle(view).transform ?? [])),
     );
+}
+
+/** Returns the current props of each SVG shape that an animation is drawing. */
+export function getDashAnimations() {
+  return screen.root
+    .findAll(({ props }) => props.jestAnimatedProps && props.strokeDasharray, {
+      deep: false,
+    })
+    .map(({ props }) => ({ ...props, ...props.jestAnimatedProps.value }));
 }
 
 export function getHintPosition() {

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { interpolatePoints } from '../../src/domain/geometry';
 import {
-  dragChoice,
   drawStroke,
-  dropChoice,
-  getChoiceCenter,
-  getSlotCenter,
   getStrokePoints,
   NARRATION_DURATION,
   startStroke,
@@ -14,6 +10,12 @@ import {
 } from '../helpers/activityActions';
 import { launchApp, rotateToLandscape } from '../helpers/appLifecycle';
 import { liftFingers, pressControl } from '../helpers/fingers';
+import {
+  dragChoice,
+  dropChoice,
+  getChoiceCenter,
+  getSlotCenter,
+} from '../helpers/matchActions';
 import { getPaintPaths } from '../helpers/paintQueries';
 import { isHomeVisible, matchPoint } from '../helpers/screenQueries';
 import { loadUserData } from '../helpers/storageDevice';

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  dragChoice,
-  dropChoice,
   moveOnCanvas,
   paintInsideGlyph,
   pressCanvas,
@@ -10,6 +8,7 @@ import {
 } from '../helpers/activityActions';
 import { launchApp, TAP_THROTTLE_DURATION } from '../helpers/appLifecycle';
 import { liftFingers, pressBackground, pressControl } from '../helpers/fingers';
+import { dragChoice, dropChoice } from '../helpers/matchActions';
 import { getPaintPaths, getPaintShapes } from '../helpers/paintQueries';
 import { countElements, isHomeVisible } from '../helpers/screenQueries';
 import { loadUserData } from '../helpers/storageDevice';

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { dropChoice } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
 import { liftFingers, moveFinger, pressControl } from '../helpers/fingers';
-import { countElements, isHomeVisible } from '../helpers/screenQueries';
+import { dropChoice } from '../helpers/matchActions';
+import {
+  countElements,
+  getDashAnimations,
+  isHomeVisible,
+} from '../helpers/screenQueries';
 import { advanceTime } from '../helpers/system';
 import {
   activateWithScreenReader,
@@ -89,13 +93,9 @@ describe('the Gate', () => {
   const INSTRUCTION = 'Hold the button for 3 seconds';
 
   function getRingFill() {
-    const [ring] = screen.root.findAll(
-      node => node.props.jestAnimatedProps && node.props.strokeDasharray,
-    );
-    const [circumference] = ring.props.strokeDasharray;
-    return (
-      1 - ring.props.jestAnimatedProps.value.strokeDashoffset / circumference
-    );
+    const [ring] = getDashAnimations();
+    const [circumference] = ring.strokeDasharray;
+    return 1 - ring.strokeDashoffset / circumference;
   }
 
   beforeEach(() => launchApp());

@@ -11,7 +11,7 @@ import {
   rotateToLandscape,
   TAP_THROTTLE_DURATION,
 } from '../helpers/appLifecycle';
-import { getAnimatedTransforms } from '../helpers/screenQueries';
+import { countElements, getAnimatedTransforms } from '../helpers/screenQueries';
 import { loadUserData } from '../helpers/storageDevice';
 import { advanceTime } from '../helpers/system';
 import {
@@ -66,6 +66,17 @@ describe('a letter card', () => {
     });
 
     expect(screen.getByLabelText('1 star')).toBeOnTheScreen();
+  });
+
+  test('is celebrated without a star when it already has one', async () => {
+    await openCard('Aa, starred', {
+      entries: createStarredEntries('look', ['A']),
+    });
+
+    await advanceTime(NARRATION_DURATION);
+
+    expect(countElements('celebration')).toBe(1);
+    expect(countElements('flying-star')).toBe(0);
   });
 
   test('earns no star when left early', async () => {

@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { CLIP_DURATION } from '../fakes/fakeAudioPlayer';
-import {
-  dropChoice,
-  getChoiceCenter,
-  getSlotCenter,
-  getTargetRect,
-  NEXT_ROUND_DELAY,
-} from '../helpers/activityActions';
+import { NEXT_ROUND_DELAY } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
 import { liftFingers, pressControl } from '../helpers/fingers';
+import {
+  CHOICE_MOTION_DURATION,
+  dropChoice,
+  findPulsingChoiceIds,
+  getChoiceCenter,
+  getChoiceIds,
+  getSlotCenter,
+  getTargetRect,
+} from '../helpers/matchActions';
 import { countElements, getLabels, matchPoint } from '../helpers/screenQueries';
 import { loadUserData } from '../helpers/storageDevice';
 import { advanceTime } from '../helpers/system';
@@ -22,12 +25,6 @@ async function openMatch(userData) {
   const app = await launchApp(userData);
   await tapControl('Match');
   return app;
-}
-
-function getChoiceIds() {
-  return getLabels(screen.root, /^Choice /).map(label =>
-    label.replace('Choice ', ''),
-  );
 }
 
 function getPointOutsideTarget() {
@@ -120,7 +117,7 @@ describe('a choice', () => {
     await openMatch();
 
     await dropChoice('A', getPointOutsideTarget());
-    await advanceTime(2000);
+    await advanceTime(CHOICE_MOTION_DURATION);
 
     expect(getChoiceCenter('A')).toEqual(matchPoint(getSlotCenter('A')));
   });
@@ -145,17 +142,15 @@ describe('a wrong drop', () => {
     expect(audio.voice.getPlayedClips()).toEqual(['name_b', ...APPLE_PROMPT]);
   });
 
-  test('highlights the correct choice the third time', async () => {
+  test('makes the correct choice pulse the third time', async () => {
     await openMatch();
     await dropChoice('B');
     await dropChoice('C');
-    expect(countElements('answer-halo')).toBe(0);
+    expect(await findPulsingChoiceIds()).toEqual([]);
 
     await dropChoice('B');
 
-    expect(screen.getByLabelText('Choice A')).toContainElement(
-      screen.getByTestId('answer-halo'),
-    );
+    expect(await findPulsingChoiceIds()).toEqual(['A']);
   });
 
   test('is not counted for a release outside the target', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDistance, interpolatePoints } from '../../src/domain/geometry';
-import { convertToBoxPoint } from '../../src/domain/glyphGeometry';
+import { convertToBoxPoint, getGlyph } from '../../src/domain/glyphGeometry';
 import { getCenter, getLocalRect } from '../../src/domain/rect';
 import { CLIP_DURATION } from '../fakes/fakeAudioPlayer';
 import {
@@ -15,22 +15,24 @@ import { launchApp } from '../helpers/appLifecycle';
 import {
   countElements,
   getAnimatedTransforms,
+  getDashAnimations,
   getRect,
 } from '../helpers/screenQueries';
-import { advanceTime } from '../helpers/system';
+import { advanceTime, sampleFrames } from '../helpers/system';
 import { openItem, tapControl } from '../helpers/userActions';
 
 const [START, END] = getStrokePoints('A', 0);
 const MIDPOINT = interpolatePoints(START, END, 0.5);
 // The green dot sits on a sample, so it can be this far from a touch, in box widths.
 const DOT_TOLERANCE = 0.03;
+const MAX_DEMO_DURATION = 7000;
 
 let audio;
 
-beforeEach(async () => {
+async function openTrace() {
   ({ audio } = await launchApp());
   await openItem('Trace', 'A');
-});
+}
 
 function getDotDistance(boxPoint) {
   const box = getLocalRect(getRect(screen.getByTestId('glyph-box')));
@@ -39,9 +41,21 @@ function getDotDistance(boxPoint) {
 }
 
 describe('the demo', () => {
+  beforeEach(openTrace);
+
   test('runs first, with the green dot that skips it', () => {
     expect(countElements('demo-pea')).toBe(1);
     expect(countElements('demo-start-dot')).toBe(1);
+  });
+
+  test('draws each stroke in order', async () => {
+    const getDrawnPaths = () => getDashAnimations().map(({ d }) => d);
+
+    const frames = await sampleFrames(MAX_DEMO_DURATION, getDrawnPaths);
+
+    expect([...new Set(frames.flat())]).toEqual(
+      getGlyph('A').strokes.map(stroke => stroke.path),
+    );
   });
 
   test('names the character, and invites the child when it ends', async () => {
@@ -74,6 +88,8 @@ describe('the demo', () => {
 });
 
 describe('tracing', () => {
+  beforeEach(openTrace);
+
   test('arrows show the direction of the current stroke', async () => {
     await drawStroke([START]);
 
@@ -136,6 +152,7 @@ describe('tracing', () => {
 
 describe('a finished character', () => {
   beforeEach(async () => {
+    await openTrace();
     audio.clearPlayedClips();
     await traceGlyph('A');
   });
@@ -174,10 +191,17 @@ describe('a finished character', () => {
     expect(countElements('flying-star')).toBe(0);
     expect(screen.getByLabelText('1 star')).toBeOnTheScreen();
   });
+});
 
-  test('leads to the next item', async () => {
-    await tapControl('Next');
+test.each([
+  ['both', /^Trace a:/],
+  ['upper', /^Trace 1:/],
+])('Next after Z with caseMode %s opens %s', async (caseMode, label) => {
+  await launchApp({ settings: { caseMode } });
+  await openItem('Trace', 'Z');
+  await traceGlyph('Z');
 
-    expect(screen.getByLabelText(/^Trace B: 0 of/)).toBeOnTheScreen();
-  });
+  await tapControl('Next');
+
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
