@@ -1,25 +1,23 @@
-import clipPolyline from 'lineclip';
 import { COLORS, CRAYON_COLORS } from '../constants/tokens';
-import { getDistance, getDistanceToPolyline, resamplePoints } from './geometry';
-import { BOX_UNITS, getGlyph, OUTLINE_LIMB_WIDTH } from './glyphGeometry';
+import { getDistance } from './geometry';
+import { BOX_UNITS } from './glyphGeometry';
+import { appendStroke, getPointCount } from './paintLayers';
+import {
+  clipSegment,
+  isTouchingGlyph,
+  MIN_POINT_SPACING,
+} from './paintSegment';
 
 export const ERASER = 'eraser';
 
 const CRAYON_WIDTH = 100;
 const ERASER_WIDTH = 140;
-const MIN_POINT_SPACING = 20;
-// A move redraws one stroke and a finished stroke redraws one layer, so these
-// two limits bound the cost of each however long the child paints.
+// A move redraws the whole live stroke, so a long drag becomes several strokes.
 const MAX_STROKE_POINT_COUNT = 200;
-const MAX_LAYER_POINT_COUNT = 5000;
 const MAX_POINT_COUNT = 100_000;
-// Paint must reach this far into the letter to show beside the outline.
-const MIN_VISIBLE_OVERLAP = 15;
-const BOX_BOUNDS = [0, 0, BOX_UNITS, BOX_UNITS];
-
 /**
  * An unsaved painting. A stroke is { color, width, points: [x0, y0, x1, ...] }
- * in integer box units, and a layer is { strokes, pointCount }.
+ * in integer box units. paintLayers.js describes `layers`.
  */
 export const EMPTY_DRAFT = {
   layers: [],
@@ -35,19 +33,6 @@ export const EMPTY_DRAFT = {
 };
 
 export const isDraftFull = draft => draft.pointCount >= MAX_POINT_COUNT;
-
-const getPointCount = stroke => stroke.points.length / 2;
-
-function appendStroke(layers, stroke) {
-  const strokePointCount = getPointCount(stroke);
-  const topLayer = layers.at(-1);
-  if (!topLayer || topLayer.pointCount >= MAX_LAYER_POINT_COUNT) {
-    return [...layers, { strokes: [stroke], pointCount: strokePointCount }];
-  }
-  const strokes = [...topLayer.strokes, stroke];
-  const pointCount = topLayer.pointCount + strokePointCount;
-  return [...layers.slice(0, -1), { strokes, pointCount }];
-}
 
 function finishStroke(draft) {
   if (!draft.liveStroke) {
@@ -98,35 +83,6 @@ function addStroke(draft, stroke) {
   };
 }
 
-/** Returns the part of a segment inside the box: two points, one point or none. */
-function clipSegment(start, end) {
-  const segment = [start, end].map(({ x, y }) => [x, y]);
-  const [clippedSegment] = clipPolyline(segment, BOX_BOUNDS);
-  if (!clippedSegment) {
-    return [];
-  }
-  const points = clippedSegment.map(([x, y]) => ({
-    x: Math.round(x),
-    y: Math.round(y),
-  }));
-  return getDistance(points[0], points.at(-1)) < MIN_POINT_SPACING
-    ? [points.at(-1)]
-    : points;
-}
-
-function isTouchingGlyph(points, itemId) {
-  const maxDistance =
-    (OUTLINE_LIMB_WIDTH + CRAYON_WIDTH) / 2 - MIN_VISIBLE_OVERLAP;
-  return resamplePoints(points, MIN_POINT_SPACING).some(({ x, y }) => {
-    const boxPoint = { x: x / BOX_UNITS, y: y / BOX_UNITS };
-    return getGlyph(itemId).strokes.some(
-      stroke =>
-        getDistanceToPolyline(boxPoint, stroke.points) * BOX_UNITS <=
-        maxDistance,
-    );
-  });
-}
-
 function paintSegment(draft, start, end, { tool, itemId }) {
   const points = clipSegment(start, end);
   if (points.length === 0) {
@@ -140,7 +96,7 @@ function paintSegment(draft, start, end, { tool, itemId }) {
 
   const needsHitTest =
     tool !== ERASER && (!draft.hasPaint || draft.clearedDraft);
-  if (needsHitTest && isTouchingGlyph(points, itemId)) {
+  if (needsHitTest && isTouchingGlyph(points, stroke.width, itemId)) {
     const isDrag = points.length > 1;
     return {
       ...nextDraft,

@@ -46,7 +46,6 @@ const PaintingGrid = ({ paintings, onSelect }) => {
           contentContainerStyle={{ paddingBottom: grid.bottomPadding }}
           maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
           showsVerticalScrollIndicator={false}
-          testID="gallery-grid"
         />
       </Frame>
       {(isMascotBelowTiles || isMascotBesideTiles) && <Mascot rect={mascot} />}
