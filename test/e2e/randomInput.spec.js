@@ -79,20 +79,28 @@ async function runRandomInput(app) {
   const performRandomAction = createRandomInput(app, getRandomNumber);
   const openers = Object.values(SCREEN_OPENERS);
   const actionCounts = {};
-  for (let index = 0; index < ACTION_COUNT; index++) {
-    if (index % ACTIONS_PER_ROUND === 0) {
-      const openScreen = openers[(index / ACTIONS_PER_ROUND) % openers.length];
-      await returnHome(app);
-      await openScreen({ app, getRandomNumber });
+
+  async function runRound(startIndex, endIndex) {
+    const roundIndex = startIndex / ACTIONS_PER_ROUND;
+    const openScreen = openers[roundIndex % openers.length];
+    await openScreen({ app, getRandomNumber });
+    for (let index = startIndex; index < endIndex; index++) {
+      const screenName = await getScreenName(app.page);
+      actionCounts[screenName] = (actionCounts[screenName] ?? 0) + 1;
+      await performRandomAction();
     }
-    const screenName = await getScreenName(app.page);
-    actionCounts[screenName] = (actionCounts[screenName] ?? 0) + 1;
-    await performRandomAction();
-    if ((index + 1) % PROGRESS_LOG_INTERVAL === 0) {
-      console.log(`Performed ${index + 1} of ${ACTION_COUNT} actions.`);
+    await returnHome(app);
+  }
+
+  for (let index = 0; index < ACTION_COUNT; index += ACTIONS_PER_ROUND) {
+    const endIndex = Math.min(index + ACTIONS_PER_ROUND, ACTION_COUNT);
+    // Outside a step, each Playwright call scans all of the test's earlier calls.
+    await test.step(`actions ${index + 1} to ${endIndex}`, () =>
+      runRound(index, endIndex));
+    if (endIndex % PROGRESS_LOG_INTERVAL === 0) {
+      console.log(`Performed ${endIndex} of ${ACTION_COUNT} actions.`);
     }
   }
-  await returnHome(app);
   return actionCounts;
 }
 
