@@ -1,14 +1,8 @@
-// The other directories have no iOS-specific case, so they run only once.
-const IOS_TEST_MATCH = [
-  '<rootDir>/test/{acceptance,native}/**/*.test.{js,jsx}',
-  '<rootDir>/test/screens/platform.test.js',
-];
-
-const createProject = (platform, testMatch) => ({
+const createProject = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch,
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpJest.js'],
   transform: {
@@ -22,10 +16,7 @@ const createProject = (platform, testMatch) => ({
 });
 
 module.exports = {
-  projects: [
-    createProject('android', ['<rootDir>/test/**/*.test.{js,jsx}']),
-    createProject('ios', IOS_TEST_MATCH),
-  ],
+  projects: [createProject('android'), createProject('ios')],
   // The first render transforms React Native, which is slow on a cold cache.
   testTimeout: 180_000,
 };

@@ -9,7 +9,6 @@ module.exports = {
     extend: {
       borderRadius: {
         group: `${RADII.group}px`,
-        tile: `${RADII.tile}px`,
         card: `${RADII.card}px`,
       },
     },

@@ -5,15 +5,15 @@ export const SAMPLE_RATE = 32000;
 
 const SILENCE_THRESHOLD_DB = -48;
 
-export function convertDbToGain(levelDb) {
+function convertDbToGain(levelDb) {
   return 10 ** (levelDb / 20);
 }
 
-export function getSampleCount(seconds) {
+function getSampleCount(seconds) {
   return Math.round(seconds * SAMPLE_RATE);
 }
 
-export function scaleSignal(signal, gain) {
+function scaleSignal(signal, gain) {
   return signal.map(sample => sample * gain);
 }
 

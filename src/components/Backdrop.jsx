@@ -10,20 +10,20 @@ import Frame from './Frame';
 import Overlay from './Overlay';
 
 // x is a share of the screen's width; y, from the content's top, and size are in dp.
-const PORTRAIT_CLOUDS = [
-  { x: 0.34, y: 22, size: 62 },
-  { x: 0.56, y: 46, size: 40 },
-  { x: 0.97, y: 132, size: 96 },
+const HEADER_CLOUDS = [
+  { x: 0.41, y: 22, size: 62 },
+  { x: 0.58, y: 46, size: 36 },
 ];
-const LANDSCAPE_CLOUDS = [
+const SIDE_CLOUDS = [
   { x: 0.02, y: 92, size: 80 },
   { x: 0.98, y: 96, size: 96 },
 ];
 
 /** The sky, in a screen's tint, above hills whose highest point is at horizonY. */
-const Backdrop = ({ tint, horizonY }) => {
+const Backdrop = ({ tint, horizonY, isHeaderFull }) => {
   const { width, height, content, isLandscape, scale } = useViewport();
-  const clouds = isLandscape ? LANDSCAPE_CLOUDS : PORTRAIT_CLOUDS;
+  const headerClouds = isHeaderFull ? [] : HEADER_CLOUDS;
+  const clouds = isLandscape ? SIDE_CLOUDS : headerClouds;
 
   return (
     <Overlay>

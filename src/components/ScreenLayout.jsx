@@ -5,13 +5,19 @@ import Backdrop from './Backdrop';
 const DEFAULT_HORIZON_RATIO = 0.82;
 
 /** A child's screen. Its children are positioned in screen coordinates. */
-const ScreenLayout = ({ palette, horizonY, children }) => {
+const ScreenLayout = ({
+  palette,
+  horizonY,
+  isHeaderFull = false,
+  children,
+}) => {
   const { height } = useViewport();
 
   return (
     <View className="flex-1 overflow-hidden">
       <Backdrop
         tint={palette.tint}
+        isHeaderFull={isHeaderFull}
         horizonY={horizonY ?? height * DEFAULT_HORIZON_RATIO}
       />
       {children}

@@ -17,7 +17,6 @@ export const COLORS = {
     muted: '#7D8894',
     faint: '#D5DAE0',
   },
-  hill: { far: '#C5EBA8', near: '#9EDB84', shade: '#86CC6C' },
   guide: { fill: '#EEF8FF', outline: '#B3DDF8', trail: '#6FC3F7' },
   cream: '#FFFBF2',
   white: '#FFFFFF',

@@ -107,7 +107,7 @@ describe('a choice', () => {
     await openMatch();
 
     const finger = await pressControl('Choice B');
-    expect(getOpacities()).toEqual([0.55, 1, 0.55]);
+    expect(getOpacities()).toEqual([0.7, 1, 0.7]);
 
     await liftFingers(finger);
     expect(getOpacities()).toEqual([1, 1, 1]);

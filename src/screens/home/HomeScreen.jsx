@@ -31,7 +31,11 @@ const HomeScreen = ({ navigation }) => {
   };
 
   return (
-    <ScreenLayout palette={COLORS.blue} horizonY={layout.horizonY}>
+    <ScreenLayout
+      palette={COLORS.blue}
+      horizonY={layout.horizonY}
+      isHeaderFull={layout.isHeaderFull}
+    >
       <Garden layout={layout} />
       <StarCounter rect={layout.starCounter} />
       <Wordmark rect={layout.wordmark} />

@@ -68,6 +68,7 @@ export function getHomeLayout(viewport) {
     starCounter: alignRect(header, starCounter, ALIGN.left),
     gateButton: fitSquare(header, ALIGN.right),
     wordmark,
+    isHeaderFull: wordmark.top === header.top,
     tiles: splitGrid(tiles, grid, spacing),
     ground,
     horizonY: ground.top - spacing,

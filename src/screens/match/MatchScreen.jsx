@@ -33,7 +33,11 @@ const MatchScreen = () => {
   const isAnyChoiceHeld = useSharedValue(false);
 
   return (
-    <ScreenLayout palette={ACTIVITY_PALETTES.match} horizonY={layout.horizonY}>
+    <ScreenLayout
+      palette={ACTIVITY_PALETTES.match}
+      horizonY={layout.horizonY}
+      isHeaderFull
+    >
       <BackButton />
       <StarCounter rect={viewport.starCounter} />
       <Mascot rect={layout.mascot} isCheering={celebration !== null} />

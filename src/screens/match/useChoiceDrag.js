@@ -17,7 +17,7 @@ import { useObservable } from '../../hooks/useObservable';
 const AT_SLOT = { x: 0, y: 0 };
 const MAX_TAP_DISTANCE = 20;
 const LIFT_SCALE = 0.12;
-const UNHELD_OPACITY = 0.55;
+const UNHELD_OPACITY = 0.7;
 const LIFT_ANGLE = 7;
 const WIGGLE_ANGLES = [-14, 14, -10, 10, 0];
 const WIGGLE_STEP_DURATION = 70;

@@ -40,7 +40,7 @@ const PaintScreen = ({ route }) => {
   const isSaved = lastSave?.isSaved === true;
 
   return (
-    <ScreenLayout palette={ACTIVITY_PALETTES.paint}>
+    <ScreenLayout palette={ACTIVITY_PALETTES.paint} isHeaderFull>
       <PaintCanvas
         ref={canvasRef}
         item={item}

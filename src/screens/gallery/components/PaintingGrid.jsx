@@ -2,27 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import Frame from '../../../components/Frame';
 import Mascot from '../../../components/mascot/Mascot';
-import { getCardLayout, getScrollGridLayout } from '../../../domain/viewport';
 import { useViewport } from '../../../hooks/useViewport';
+import { getGridLayout, PAINTING_RADIUS_RATIO } from '../galleryLayout';
 import PaintingTile from './PaintingTile';
 
-const PREFERRED_CELL_SIZE = 180;
 // A deletion must close the gap, not hold the scroll position on a neighbour.
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 const PaintingGrid = ({ paintings, onSelect }) => {
-  const viewport = useViewport();
-  const grid = getScrollGridLayout(
-    viewport,
-    viewport.body,
-    PREFERRED_CELL_SIZE,
-  );
-  const { mascot } = getCardLayout(viewport);
-  const rowCount = Math.ceil(paintings.length / grid.columnCount);
-  const isMascotBelowTiles =
-    grid.rect.top + rowCount * grid.cellSize <= mascot.top;
-  const isMascotBesideTiles =
-    grid.rect.left + paintings.length * grid.cellSize <= mascot.left;
+  const { grid, mascot, firstTiles } = getGridLayout(useViewport());
 
   const renderCell = ({ item: painting, index }) => (
     <View style={{ height: grid.cellSize }}>
@@ -37,6 +25,14 @@ const PaintingGrid = ({ paintings, onSelect }) => {
 
   return (
     <>
+      {firstTiles.slice(paintings.length).map((emptyTile, index) => (
+        <Frame
+          key={index}
+          rect={emptyTile}
+          className="border-[3px] border-dashed border-pink-base/20 bg-white/40"
+          style={{ borderRadius: emptyTile.width * PAINTING_RADIUS_RATIO }}
+        />
+      ))}
       <Frame rect={grid.rect}>
         <FlashList
           data={paintings}
@@ -48,7 +44,7 @@ const PaintingGrid = ({ paintings, onSelect }) => {
           showsVerticalScrollIndicator={false}
         />
       </Frame>
-      {(isMascotBelowTiles || isMascotBesideTiles) && <Mascot rect={mascot} />}
+      {paintings.length <= firstTiles.length && <Mascot rect={mascot} />}
     </>
   );
 };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Frame from '../../../components/Frame';
 import ScaleIn from '../../../components/motion/ScaleIn';
 import RaisedButton from '../../../components/RaisedButton';
+import { PAINTING_RADIUS_RATIO } from '../galleryLayout';
 import Thumbnail from './Thumbnail';
 
 const TILT_ANGLES = ['-1.5deg', '1deg', '1.5deg', '-1deg', '0.5deg'];
@@ -21,7 +22,7 @@ const PaintingTile = ({ painting, index, rect, onPress }) => {
       <ScaleIn index={Math.min(index, MAX_STAGGER_INDEX)}>
         <RaisedButton
           style={StyleSheet.absoluteFill}
-          borderRadius={rect.width * 0.17}
+          borderRadius={rect.width * PAINTING_RADIUS_RATIO}
           label={t('gallery.painting', { name: painting.itemId })}
           onPress={onPress}
         >
