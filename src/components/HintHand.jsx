@@ -5,7 +5,7 @@ import {
   useDerivedValue,
 } from 'react-native-reanimated';
 import { HINT_DURATION } from '../constants/motion';
-import { getPointAtFraction } from '../domain/pathMotion';
+import { getPointAtFraction } from '../domain/geometry';
 import { createSquareAt } from '../domain/rect';
 import { useTimeline } from '../hooks/useTimeline';
 import { useViewport } from '../hooks/useViewport';

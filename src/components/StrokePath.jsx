@@ -1,4 +1,5 @@
 import { Path } from 'react-native-svg';
+import { ROUND_STROKE_PROPS } from '../constants/tokens';
 
 /** A line with round caps and joins. */
 const StrokePath = ({ path, color, width, ...pathProps }) => (
@@ -6,9 +7,7 @@ const StrokePath = ({ path, color, width, ...pathProps }) => (
     d={path}
     stroke={color}
     strokeWidth={width}
-    strokeLinecap="round"
-    strokeLinejoin="round"
-    fill="none"
+    {...ROUND_STROKE_PROPS}
     {...pathProps}
   />
 );

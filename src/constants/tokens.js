@@ -45,11 +45,23 @@ export const RADII = { group: 24, tile: 30, card: 40, pill: 999 };
 /** Corner radius of a square tile, as a share of its width. */
 export const TILE_RADIUS_RATIO = 0.27;
 
+/** Padding around a card's glyph or picture, as a share of its short side. */
+export const CARD_PADDING_RATIO = 0.06;
+
 export const CARD_SHADOW = { boxShadow: '0 6px 16px rgba(35, 48, 59, 0.1)' };
 
 export const DISABLED_STYLE = { opacity: 0.4 };
+export const ROUND_STROKE_PROPS = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+};
 
 /** Lengths in dp. */
 export const MIN_TARGET_SIZE = 64;
+export const MAX_BUTTON_SIZE = 88;
 export const BUTTON_EDGE_HEIGHT = 5;
 export const PILL_BUTTON_SIZE = { width: 200, height: 100 };
+
+/** A finger that moves further than this many dp is not tapping. */
+export const MAX_PRESS_DRIFT = 20;

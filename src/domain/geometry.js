@@ -21,7 +21,17 @@ export function getDirection(a, b) {
 
 /** Returns the point between a (fraction 0) and b (fraction 1). */
 export function interpolatePoints(a, b, fraction) {
+  'worklet';
   return { x: a.x + (b.x - a.x) * fraction, y: a.y + (b.y - a.y) * fraction };
+}
+
+/** Returns the position at `fraction` (0 to 1) along evenly spaced points. */
+export function getPointAtFraction(points, fraction) {
+  'worklet';
+  const position = fraction * (points.length - 1);
+  const start = points[Math.floor(position)];
+  const end = points[Math.ceil(position)];
+  return interpolatePoints(start, end, position % 1);
 }
 
 function getCumulativeLengths(points) {
@@ -31,6 +41,10 @@ function getCumulativeLengths(points) {
     lengths.push(lengths[index - 1] + segmentLength);
   }
   return lengths;
+}
+
+export function getPolylineLength(points) {
+  return getCumulativeLengths(points).at(-1);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { CARD_PADDING_RATIO } from '../constants/tokens';
 import GLYPHS from '../content/glyphs.json';
 import { alignSquare, getShortSide, insetRect } from './rect';
 
@@ -12,7 +13,6 @@ const TEXT_STROKE_RATIO = 0.19;
 
 // Covers half of the widest limb and its outline.
 const INK_MARGIN = 100;
-const CARD_PADDING_RATIO = 0.06;
 
 /** Returns { strokes, svgPath, bounds, writingLines }; see docs/letterforms.md. */
 export function getGlyph(itemId) {

@@ -56,12 +56,14 @@ function createStroke(tool, points) {
     : { color: CRAYON_COLORS[tool], width: CRAYON_WIDTH, points };
 }
 
-function canExtendStroke({ color, points }, nextStroke) {
+function canExtendStroke(stroke, nextStroke) {
+  const [endX, endY] = stroke.points.slice(-2);
+  const [startX, startY] = nextStroke.points;
   return (
-    color === nextStroke.color &&
-    points.length < 2 * MAX_STROKE_POINT_COUNT &&
-    points.at(-2) === nextStroke.points[0] &&
-    points.at(-1) === nextStroke.points[1]
+    stroke.color === nextStroke.color &&
+    getPointCount(stroke) < MAX_STROKE_POINT_COUNT &&
+    endX === startX &&
+    endY === startY
   );
 }
 

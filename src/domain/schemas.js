@@ -3,12 +3,12 @@ import * as v from 'valibot';
 import { ACTIVITIES } from '../constants/activities';
 import { MUSIC_TRACKS } from '../content/clipNames';
 import { getCardId, ITEMS, KINDS_BY_CASE_MODE } from '../content/items';
+import { BOX_UNITS } from './glyphGeometry';
 
 export const SCHEMA_VERSION = 1;
 export const MAX_PAINTING_COUNT = 100;
 export const CASE_MODES = Object.keys(KINDS_BY_CASE_MODE);
 
-const MAX_COORDINATE = 1000;
 const COORDINATES_PER_POINT = 2;
 
 const ItemIdSchema = v.picklist(ITEMS.map(item => item.id));
@@ -59,7 +59,7 @@ export const PaintingEntrySchema = v.object({
 });
 
 function isCoordinate(value) {
-  return Number.isInteger(value) && value >= 0 && value <= MAX_COORDINATE;
+  return Number.isInteger(value) && value >= 0 && value <= BOX_UNITS;
 }
 
 // v.array allocates a result per element, and a painting has up to 200,000.
@@ -78,7 +78,7 @@ function isCoordinateArray(value) {
  */
 const StrokeSchema = v.object({
   color: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/i)),
-  width: v.pipe(v.number(), v.gtValue(0), v.maxValue(MAX_COORDINATE)),
+  width: v.pipe(v.number(), v.gtValue(0), v.maxValue(BOX_UNITS)),
   points: v.custom(isCoordinateArray),
 });
 

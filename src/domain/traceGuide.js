@@ -1,4 +1,4 @@
-import { getDistance } from './geometry';
+import { getDistance, getPolylineLength } from './geometry';
 import { BOX_UNITS } from './glyphGeometry';
 import { createSquareAt } from './rect';
 
@@ -70,8 +70,5 @@ export function formatSamplePath(samples) {
 
 /** Returns the length of the line through `samples`, in box units. */
 export function getSamplePathLength(samples) {
-  const distances = samples
-    .slice(1)
-    .map((sample, index) => getDistance(samples[index], sample));
-  return distances.reduce((sum, distance) => sum + distance, 0) * BOX_UNITS;
+  return getPolylineLength(samples) * BOX_UNITS;
 }

@@ -15,13 +15,9 @@ import {
   INITIAL_PROGRESS,
   isStrokeComplete,
   isWithinTolerance,
-  PATH_TOLERANCE,
-  REQUIRED_COVERAGE,
   sampleStroke,
   START_RADIUS,
 } from './strokeProgress';
-
-export { PATH_TOLERANCE, REQUIRED_COVERAGE, START_RADIUS };
 
 // A shorter move has no reliable direction and is deferred. A longer one is
 // split, so that a fast swipe matches like a slow one.

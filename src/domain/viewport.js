@@ -1,4 +1,4 @@
-import { MIN_TARGET_SIZE } from '../constants/tokens';
+import { MAX_BUTTON_SIZE, MIN_TARGET_SIZE } from '../constants/tokens';
 import {
   ALIGN,
   alignRect,
@@ -65,7 +65,11 @@ export function createViewport({ width, height }, insets) {
 }
 
 function getButtonSize({ content, scale }) {
-  return clamp(getShortSide(content) * 0.25, MIN_TARGET_SIZE, 88 * scale);
+  return clamp(
+    getShortSide(content) * 0.25,
+    MIN_TARGET_SIZE,
+    MAX_BUTTON_SIZE * scale,
+  );
 }
 
 function getPortraitCardLayout(viewport) {

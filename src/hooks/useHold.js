@@ -7,9 +7,9 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { getAccessibilityProps } from '../components/accessibilityProps';
 import { HOLD_TEXT_FADE_DURATION } from '../constants/motion';
 import { useServices } from '../context/ServicesContext';
-import { getActivationProps } from './accessibility';
 import { useInterruption } from './useInterruption';
 import { useTimeout } from './useTimeout';
 
@@ -109,10 +109,11 @@ export function useHold({ label, isDisabled = false, onComplete }) {
     .onFinalize(resetHold);
 
   const accessibilityProps = {
-    ...getActivationProps(toggleCountdown),
-    role: 'button',
-    'aria-label': label,
-    'aria-disabled': isDisabled,
+    ...getAccessibilityProps({
+      label,
+      isDisabled,
+      onActivate: toggleCountdown,
+    }),
     'aria-busy': isHolding,
     accessibilityHint: t('common.holdHint'),
   };

@@ -11,7 +11,7 @@ import {
  * Returns a shared value that eases from 0 to 1 and back every `period` ms. It
  * rests at 0 while isActive is false and under Reduce Motion.
  */
-export function useOscillation(period, isActive = true) {
+export function useOscillation(period, isActive) {
   const isMotionReduced = useReducedMotion();
   const oscillation = useSharedValue(0);
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { getAccessibilityProps } from '../components/accessibilityProps';
 import { SPRING } from '../constants/motion';
+import { MAX_PRESS_DRIFT } from '../constants/tokens';
 import { EFFECT_CLIPS } from '../content/clipNames';
 import { useServices } from '../context/ServicesContext';
 import { getDistance } from '../domain/geometry';
-import { getActivationProps } from './accessibility';
 import { useTapGuard } from './useTapGuard';
 
 const MAX_PRESS_DURATION = 5000;
-const MAX_PRESS_DRIFT = 20;
 
 // Screen coordinates, because a scrolling control moves with the finger.
 const getScreenPoint = touch => ({ x: touch.absoluteX, y: touch.absoluteY });
@@ -21,7 +21,7 @@ const getScreenPoint = touch => ({ x: touch.absoluteX, y: touch.absoluteY });
  */
 export function useTap({
   label,
-  role = 'button',
+  role,
   isDisabled = false,
   isChecked,
   isSelected,
@@ -84,10 +84,12 @@ export function useTap({
     .onFinalize(() => pressProgress.set(withSpring(0, SPRING)));
 
   const accessibilityProps = {
-    ...getActivationProps(handleActivation),
-    role,
-    'aria-label': label,
-    'aria-disabled': isDisabled,
+    ...getAccessibilityProps({
+      label,
+      role,
+      isDisabled,
+      onActivate: handleActivation,
+    }),
     'aria-checked': isChecked,
     'aria-selected': isSelected,
   };

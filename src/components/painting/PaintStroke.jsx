@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
+import { getPointCount } from '../../domain/paintLayers';
 import StrokePath from '../StrokePath';
 
-const PaintStroke = ({ stroke: { color, width, points } }) => {
+const PaintStroke = ({ stroke }) => {
+  const { color, width, points } = stroke;
+
   // Native renderers may draw no cap for a zero-length path.
-  if (points.length === 2) {
+  if (getPointCount(stroke) === 1) {
     return (
       <Circle
         cx={points[0]}

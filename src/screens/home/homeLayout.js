@@ -1,4 +1,4 @@
-import { MIN_TARGET_SIZE } from '../../constants/tokens';
+import { MAX_BUTTON_SIZE, MIN_TARGET_SIZE } from '../../constants/tokens';
 import {
   ALIGN,
   alignRect,
@@ -61,7 +61,7 @@ export function getHomeLayout(viewport) {
   const galleryButtonSize = clamp(
     ground.height * 0.7,
     MIN_TARGET_SIZE + 8,
-    88 * scale,
+    MAX_BUTTON_SIZE * scale,
   );
 
   return {

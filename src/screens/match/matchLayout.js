@@ -1,4 +1,4 @@
-import { TILE_RADIUS_RATIO } from '../../constants/tokens';
+import { CARD_PADDING_RATIO, TILE_RADIUS_RATIO } from '../../constants/tokens';
 import {
   ALIGN,
   alignRect,
@@ -13,7 +13,6 @@ import {
 
 const SLOT_LENGTHS = [FLEX, FLEX, FLEX];
 const MAX_CHOICE_SIZE = 112;
-const CARD_PADDING_RATIO = 0.06;
 
 function getChoiceSize(trayLength, { scale, spacing }) {
   return Math.min(

@@ -10,12 +10,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPRING } from '../../constants/motion';
+import { MAX_PRESS_DRIFT } from '../../constants/tokens';
 import { useServices } from '../../context/ServicesContext';
 import { containsPoint, getCenter } from '../../domain/rect';
 import { useObservable } from '../../hooks/useObservable';
 
 const AT_SLOT = { x: 0, y: 0 };
-const MAX_TAP_DISTANCE = 20;
 const LIFT_SCALE = 0.12;
 const UNHELD_OPACITY = 0.7;
 const LIFT_ANGLE = 7;
@@ -116,9 +116,8 @@ export function useChoiceDrag({
         return;
       }
       offset.set(withSpring(AT_SLOT, SPRING));
-      if (
-        Math.hypot(event.translationX, event.translationY) <= MAX_TAP_DISTANCE
-      ) {
+      const drift = Math.hypot(event.translationX, event.translationY);
+      if (drift <= MAX_PRESS_DRIFT) {
         scheduleOnRN(onTap);
       }
     });

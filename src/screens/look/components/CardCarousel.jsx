@@ -4,6 +4,7 @@ import { interpolate } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import Card from '../../../components/Card';
 import Frame from '../../../components/Frame';
+import { MAX_PRESS_DRIFT } from '../../../constants/tokens';
 import { CARD_ITEMS } from '../../../content/items';
 import { createCardState } from '../../../domain/lookCard';
 import { getLocalRect } from '../../../domain/rect';
@@ -12,8 +13,8 @@ import NumberCard from './NumberCard';
 
 const SLIDE_ANIMATION = { type: 'timing', duration: 300 };
 const CARD_PITCH_RATIO = 1.06;
-// Beyond the drift that a tap allows, so that a wobbly tap is not a swipe.
-const SWIPE_THRESHOLD = 24;
+// The margin keeps a drifting tap from also starting a swipe.
+const SWIPE_THRESHOLD = MAX_PRESS_DRIFT + 4;
 // A release snaps to the card nearest to where this many seconds would carry it.
 const SWIPE_MOMENTUM = 0.1;
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { getAccessibilityProps } from '../../../components/accessibilityProps';
 import Glyph from '../../../components/Glyph';
 import AnimatedFrame from '../../../components/motion/AnimatedFrame';
 import Pulse from '../../../components/motion/Pulse';
 import ScaleIn from '../../../components/motion/ScaleIn';
 import RaisedSurface from '../../../components/RaisedSurface';
 import { COLORS } from '../../../constants/tokens';
-import { getActivationProps } from '../../../hooks/accessibility';
 import { useChoiceDrag } from '../useChoiceDrag';
 
 const SLOT_PALETTES = [COLORS.pink, COLORS.blue, COLORS.purple];
@@ -24,23 +24,20 @@ const Choice = ({
 }) => {
   const { t } = useTranslation();
   const slot = layout.slots[slotIndex];
-  const label = t('match.choice', { name: itemId });
   const { gesture, dragStyle, dropOnTarget } = useChoiceDrag({
     slot,
     layout,
     ...dragOptions,
   });
+  const accessibilityProps = getAccessibilityProps({
+    label: t('match.choice', { name: itemId }),
+    isDisabled: dragOptions.isSolved,
+    onActivate: dropOnTarget,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
-      <AnimatedFrame
-        rect={slot}
-        style={dragStyle}
-        role="button"
-        aria-label={label}
-        aria-disabled={dragOptions.isSolved}
-        {...getActivationProps(dropOnTarget)}
-      >
+      <AnimatedFrame rect={slot} style={dragStyle} {...accessibilityProps}>
         <ScaleIn index={slotIndex}>
           <Pulse isActive={isHighlighted}>
             {isHighlighted && (
