@@ -15,18 +15,18 @@ import RootStack from './src/stacks/RootStack';
 
 /** `services` comes from createServices, which has loaded the stored data. */
 const App = ({ services }) => {
-  const { appActivity, audio, hideSplash, touchMonitor } = services;
+  const { foregroundState, audio, hideSplash, touchMonitor } = services;
 
   useEffect(() => {
     hideSplash();
     // Services outlive App when Android recreates a backgrounded activity.
-    appActivity.setSnapshot(AppState.currentState !== 'background');
+    foregroundState.setSnapshot(AppState.currentState !== 'background');
     audio.updateMusic();
     const subscription = AppState.addEventListener('change', appState =>
-      appActivity.setSnapshot(appState === 'active'),
+      foregroundState.setSnapshot(appState === 'active'),
     );
     return () => subscription.remove();
-  }, [appActivity, audio, hideSplash]);
+  }, [foregroundState, audio, hideSplash]);
 
   return (
     <GestureHandlerRootView>

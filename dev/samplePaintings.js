@@ -5,25 +5,27 @@ import { BOX_UNITS, getGlyph } from '../src/domain/glyphGeometry';
 export const SAMPLE_TIMESTAMP = '2027-01-10T12:00:00.000Z';
 
 const ITEM_IDS = ['B', 'A', 'S', '3', 'd', '5', 'W', 'e', '10', 'K', 'g'];
-const CRAYONS = Object.values(CRAYON_COLORS).slice(0, -1);
+const STRIPE_COLORS = Object.values(CRAYON_COLORS).filter(
+  color => color !== CRAYON_COLORS.brown,
+);
 const STRIPE_COUNT = 6;
 const STRIPE_WIDTH = 160;
+const POINT_SPACING = 25;
+const WAVE_AMPLITUDE = 30;
+const WAVE_UNITS_PER_RADIAN = 120;
 const THUMBNAIL_SIZE = 512;
 
 function createStripes(paintingIndex) {
   return Array.from({ length: STRIPE_COUNT }, (_, stripeIndex) => {
     const centerY = ((stripeIndex + 0.5) * BOX_UNITS) / STRIPE_COUNT;
     const points = [];
-    for (let x = 0; x <= BOX_UNITS; x += 25) {
-      points.push(
-        x,
-        Math.round(
-          centerY + 30 * Math.sin(x / 120 + paintingIndex + stripeIndex / 2),
-        ),
-      );
+    for (let x = 0; x <= BOX_UNITS; x += POINT_SPACING) {
+      const phase = x / WAVE_UNITS_PER_RADIAN + paintingIndex + stripeIndex / 2;
+      points.push(x, Math.round(centerY + WAVE_AMPLITUDE * Math.sin(phase)));
     }
     return {
-      color: CRAYONS[(paintingIndex + stripeIndex) % CRAYONS.length],
+      color:
+        STRIPE_COLORS[(paintingIndex + stripeIndex) % STRIPE_COLORS.length],
       width: STRIPE_WIDTH,
       points,
     };

@@ -9,7 +9,7 @@ import { createFakeStore } from '../test/fakes/fakeStore';
 import { createFakeThumbnailFiles } from '../test/fakes/fakeThumbnailFiles';
 import { formatPngUri } from './browserStorage';
 import { createSamplePainting, SAMPLE_TIMESTAMP } from './samplePaintings';
-import { SCENARIOS } from './scenarios';
+import { createProgressEntries, SCENARIOS } from './scenarios';
 
 function getScenario(name) {
   if (!Object.hasOwn(SCENARIOS, name)) {
@@ -29,14 +29,7 @@ function mergeScenarios(first, second) {
 }
 
 function createSettingsStore({ settings, played = {}, matchStars = 0 }) {
-  const entries = Object.entries(played).flatMap(([activity, itemIds]) =>
-    itemIds.map(itemId => ({
-      itemId,
-      activity,
-      starred: activity !== 'match',
-      completedAt: SAMPLE_TIMESTAMP,
-    })),
-  );
+  const entries = createProgressEntries(played, SAMPLE_TIMESTAMP);
   return createFakeStore({
     [SETTINGS_KEY]: JSON.stringify(settings),
     [PROGRESS_KEY]: JSON.stringify(entries),

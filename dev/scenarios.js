@@ -1,6 +1,19 @@
 import { CARD_ITEMS, ITEMS } from '../src/content/items';
+import { MAX_PAINTING_COUNT } from '../src/domain/schemas';
 
 const getIds = items => items.map(item => item.id);
+
+/** Returns the stored Progress entries for a scenario's `played`. */
+export function createProgressEntries(played, completedAt) {
+  return Object.entries(played).flatMap(([activity, itemIds]) =>
+    itemIds.map(itemId => ({
+      itemId,
+      activity,
+      starred: activity !== 'match',
+      completedAt,
+    })),
+  );
+}
 
 /**
  * Open one with `?scenario=full-gallery`, or combine several with commas.
@@ -31,7 +44,7 @@ export const SCENARIOS = {
   'small-letters': { settings: { caseMode: 'lower' } },
   'voice-off': { settings: { voiceOn: false } },
   'one-painting': { paintingCount: 1 },
-  'full-gallery': { paintingCount: 100 },
+  'full-gallery': { paintingCount: MAX_PAINTING_COUNT },
   'damaged-painting': { paintingCount: 1, areStrokesDamaged: true },
   'storage-full': { isStorageFull: true },
   // The first Match round asks for L, with L in the first slot.

@@ -1,11 +1,23 @@
+import { CELEBRATION_DURATION } from '../../src/constants/motion';
+
 const MID_HOLD_DURATION = 1500;
 const MID_CELEBRATION_DELAY = 450;
+const MID_DEMO_DELAY = 400;
+const MID_PULSE_DELAY = 1800;
+// Each outlasts the animation or timer that it names.
+const GARDEN_GROWTH_DELAY = 1400;
+const CHOICE_RETURN_DELAY = 900;
+const HOLD_REMAINDER_DELAY = 2000;
+const SAVE_CELEBRATION_DELAY = 3000;
+// In box heights.
+const FIRST_STRIPE_Y = 0.08;
+const STRIPE_SPACING = 0.115;
 
 async function paintStripes(app) {
   const crayons = ['Red', 'Orange', 'Yellow', 'Green', 'Blue', 'Purple'];
   for (const [index, crayon] of crayons.entries()) {
     await app.tapControl(`${crayon} crayon`);
-    await app.paintLine(0.08 + index * 0.115);
+    await app.paintLine(FIRST_STRIPE_Y + index * STRIPE_SPACING);
   }
 }
 
@@ -25,7 +37,7 @@ export const TOURS = {
   async home(app, captureScreen) {
     for (const scenario of ['first-launch', 'all-stars', 'twelve-stars']) {
       await app.launchApp(scenario);
-      await captureScreen(scenario, 1400);
+      await captureScreen(scenario, GARDEN_GROWTH_DELAY);
     }
     await app.startHold('For grown-ups', MID_HOLD_DURATION);
     await captureScreen('gate', 0);
@@ -57,7 +69,7 @@ export const TOURS = {
   async trace(app, captureScreen) {
     await app.launchApp('first-launch');
     await app.openItem('Trace', 'A');
-    await captureScreen('demo', 400);
+    await captureScreen('demo', MID_DEMO_DELAY);
     await app.traceStroke('A', 0);
     const path = await app.getStrokePath('A', 1);
     await app.dragThrough(path.slice(0, path.length / 3));
@@ -94,7 +106,7 @@ export const TOURS = {
     await app.tapControl('Done');
     await app.findByTestId('celebration').waitFor();
     await captureScreen('celebration', MID_CELEBRATION_DELAY);
-    await captureScreen('saved', 2400);
+    await captureScreen('saved', CELEBRATION_DURATION);
   },
 
   async fault(app, captureScreen) {
@@ -102,7 +114,7 @@ export const TOURS = {
     await app.openItem('Paint', 'B');
     await app.paintLine(0.5);
     await app.tapControl('Done');
-    await captureScreen('storage-full', 3000);
+    await captureScreen('storage-full', SAVE_CELEBRATION_DELAY);
     await app.launchApp('damaged-painting');
     await app.tapControl('Gallery');
     await app.tapControl('Painting of B');
@@ -120,11 +132,11 @@ export const TOURS = {
     await app.tapControl('Match');
     await captureScreen('letter');
     for (const itemId of ['S', 'B', 'S']) {
-      await app.page.waitForTimeout(900);
+      await app.page.waitForTimeout(CHOICE_RETURN_DELAY);
       await app.dropChoice(itemId);
     }
     await captureScreen('wrong', 0);
-    await captureScreen('pulsing', 1800);
+    await captureScreen('pulsing', MID_PULSE_DELAY);
     const [start, ...path] = await app.getChoicePath('L');
     await app.pressFinger(start);
     await app.moveFinger(path.slice(0, path.length * 0.7));
@@ -158,7 +170,7 @@ export const TOURS = {
     await app.findByText('Once').scrollIntoViewIfNeeded();
     await app.startHold('Reset stars', MID_HOLD_DURATION);
     await captureScreen('mid-hold', 0);
-    await captureScreen('confirmed', 2000);
+    await captureScreen('confirmed', HOLD_REMAINDER_DELAY);
     await app.liftFinger();
     await app.holdControl('Delete all paintings');
     await captureScreen('nothing-to-delete');

@@ -1,4 +1,4 @@
-import { getObjectFrames } from '../domain/objectGrid';
+import { getObjectRects } from '../domain/objectGrid';
 import Frame from './Frame';
 import Picture from './Picture';
 
@@ -6,14 +6,17 @@ const PICTURE_RATIO = 0.9;
 
 /** A letter's picture, or as many objects as a number counts, fitted to `rect`. */
 const ItemPicture = ({ item, rect }) =>
-  getObjectFrames(rect, item.count ?? 1).map((frame, index) => (
+  getObjectRects(rect, item.count ?? 1).map((objectRect, index) => (
     <Frame
       key={index}
-      rect={frame}
+      rect={objectRect}
       className="items-center justify-center"
       testID="item-picture"
     >
-      <Picture name={item.pictureAsset} size={frame.width * PICTURE_RATIO} />
+      <Picture
+        name={item.pictureAsset}
+        size={objectRect.width * PICTURE_RATIO}
+      />
     </Frame>
   ));
 

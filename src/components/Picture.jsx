@@ -7,7 +7,8 @@ const GRADIENT_ID_PATTERN = /(id="|url\(#)/g;
 const Picture = ({ name, size }) => {
   const { width, height, body } = PICTURES[name];
   // Gradient ids must be unique when a picture is mounted more than once.
-  const scopedBody = body.replace(GRADIENT_ID_PATTERN, `$1${useId()}`);
+  const idPrefix = useId();
+  const scopedBody = body.replace(GRADIENT_ID_PATTERN, `$1${idPrefix}`);
 
   return (
     <SvgXml

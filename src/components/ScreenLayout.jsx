@@ -4,7 +4,10 @@ import Backdrop from './Backdrop';
 
 const DEFAULT_HORIZON_RATIO = 0.82;
 
-/** A child's screen. Its children are positioned in screen coordinates. */
+/**
+ * A child's screen. Its children are positioned in screen coordinates.
+ * isHeaderFull removes the clouds from the middle of the header.
+ */
 const ScreenLayout = ({
   palette,
   horizonY,

@@ -26,6 +26,7 @@ const StarCounter = ({ rect }) => {
     starTotal,
     useIsFocused() ? STAR_FLIGHT_DURATION : 0,
   );
+  const countSinceMount = shownTotal - initialTotal;
   const text = formatStarTotal(shownTotal);
   const { width, height } = rect;
 
@@ -36,7 +37,7 @@ const StarCounter = ({ rect }) => {
       role="status"
       aria-label={t('common.stars', { count: starTotal })}
     >
-      <Bounce trigger={shownTotal - initialTotal}>
+      <Bounce trigger={countSinceMount}>
         <View
           className="flex-row items-center justify-center gap-1 rounded-full bg-white"
           style={[CARD_SHADOW, { width, height }]}

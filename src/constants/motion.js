@@ -7,5 +7,8 @@ export const HOLD_TEXT_FADE_DURATION = 1600;
 
 export const SPRING = { damping: 13, stiffness: 220, mass: 0.8 };
 
+/** The repetition count with which withRepeat never ends. */
+export const INFINITE_REPETITIONS = -1;
+
 /** The scale of a pressed control that spans the screen. */
 export const WIDE_PRESSED_SCALE = 0.98;

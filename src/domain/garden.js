@@ -5,6 +5,9 @@ import { getScatterPoints } from './scatter';
 const ONE_FLOWER_PER_STAR_LIMIT = 8;
 const MAX_FLOWER_COUNT = 20;
 const CANDIDATE_POSITIONS = getScatterPoints(160);
+// The least distance from a flower's centre, as shares of its size.
+const EDGE_CLEARANCE = { x: 1 / 4, y: 1 / 2 };
+const OBSTACLE_CLEARANCE = 1 / 3;
 
 /** One flower for each of the first stars; each later flower takes more stars. */
 export function getFlowerCount(starTotal) {
@@ -41,16 +44,17 @@ function selectSpreadPoints(points, count) {
 export function getFlowerRects({ area, obstacles, flowerSize, flowerCount }) {
   const { left, top, width, height } = insetRect(
     area,
-    flowerSize / 4,
-    flowerSize / 2,
+    flowerSize * EDGE_CLEARANCE.x,
+    flowerSize * EDGE_CLEARANCE.y,
   );
   const paddedObstacles = obstacles.map(rect =>
-    insetRect(rect, -flowerSize / 3),
+    insetRect(rect, -flowerSize * OBSTACLE_CLEARANCE),
   );
-  const centers = CANDIDATE_POSITIONS.map(({ x, y }) => ({
+  const candidates = CANDIDATE_POSITIONS.map(({ x, y }) => ({
     x: left + x * width,
     y: top + y * height,
-  })).filter(
+  }));
+  const centers = candidates.filter(
     center => !paddedObstacles.some(rect => containsPoint(rect, center)),
   );
   return selectSpreadPoints(centers, flowerCount).map(center =>

@@ -6,7 +6,7 @@ const ROW_COUNT_OPTIONS = [1, 2, 3];
  * Returns one square per countable object, as large as `rect` allows, in
  * centred rows of near-equal length (ten objects in three rows are 4 + 3 + 3).
  */
-export function getObjectFrames(rect, objectCount) {
+export function getObjectRects(rect, objectCount) {
   const cellSizes = ROW_COUNT_OPTIONS.map(rowCount => {
     const columnCount = Math.ceil(objectCount / rowCount);
     return Math.min(rect.width / columnCount, rect.height / rowCount);

@@ -6,6 +6,8 @@ import { createSquareAt } from './rect';
 export const TRACE_STROKE_WIDTH = 150;
 
 const ARROW_SAMPLE_INTERVAL = 16;
+// This many samples before the end marker have no arrow.
+const END_CLEARANCE = ARROW_SAMPLE_INTERVAL * 0.8;
 // Markers closer than this, in box widths, would overlap.
 const MIN_MARKER_DISTANCE = 0.11;
 const DEMO_DURATION_PER_SAMPLE = 13;
@@ -35,7 +37,7 @@ export function getGuideMarkers(samples, firstArrowIndex) {
   const arrows = [];
   const isClear = sample =>
     arrows.every(arrow => getDistance(arrow, sample) >= MIN_MARKER_DISTANCE);
-  const lastArrowIndex = samples.length - ARROW_SAMPLE_INTERVAL * 0.8;
+  const lastArrowIndex = samples.length - END_CLEARANCE;
 
   for (
     let index = firstArrowIndex;

@@ -17,6 +17,9 @@ const LARGEST_PHONE_WIDTH = 480;
 const SMALL_PHONE_WIDTH = 360;
 const REGULAR_PHONE_WIDTH = 390;
 const COUNTER_SIZE = { width: 96, height: 52 };
+const BUTTON_SIZE_RATIO = 0.25;
+const FOOTER_HEIGHT_RATIO = 0.17;
+const MAX_FOOTER_HEIGHT = 120;
 
 function getBaseSpacing(shortSide) {
   if (shortSide < SMALL_PHONE_WIDTH) {
@@ -26,8 +29,9 @@ function getBaseSpacing(shortSide) {
 }
 
 /**
- * Describes the measured screen. `content` is the safe area less a margin;
- * `header`, `backButton` and `starCounter` are the rects that screens share.
+ * Describes the measured screen. `content` is the safe area less a margin, and
+ * splits into `header`, which holds `backButton` and `starCounter`, and `body`.
+ * `scale` is 1 on a phone and more on a tablet. `spacing` is the gap between rects.
  */
 export function createViewport({ width, height }, insets) {
   const safeArea = {
@@ -66,7 +70,7 @@ export function createViewport({ width, height }, insets) {
 
 function getButtonSize({ content, scale }) {
   return clamp(
-    getShortSide(content) * 0.25,
+    getShortSide(content) * BUTTON_SIZE_RATIO,
     MIN_TARGET_SIZE,
     MAX_BUTTON_SIZE * scale,
   );
@@ -75,7 +79,11 @@ function getButtonSize({ content, scale }) {
 function getPortraitCardLayout(viewport) {
   const { body, scale, spacing } = viewport;
   const buttonSize = getButtonSize(viewport);
-  const footerHeight = clamp(body.height * 0.17, buttonSize, 120 * scale);
+  const footerHeight = clamp(
+    body.height * FOOTER_HEIGHT_RATIO,
+    buttonSize,
+    MAX_FOOTER_HEIGHT * scale,
+  );
   const [card, footer] = splitRows(body, [FLEX, footerHeight], spacing);
   return {
     card,

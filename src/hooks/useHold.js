@@ -56,6 +56,7 @@ export function useHold({ label, isDisabled = false, onComplete }) {
     }
   };
 
+  // reportGesture resets every hold, this one too, so it precedes startHold.
   const handleTouchDown = () => {
     touchMonitor.reportGesture();
     startHold('touch');

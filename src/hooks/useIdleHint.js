@@ -6,9 +6,9 @@ import { useObservable } from './useObservable';
 
 /** Decides when an idle child sees the hint hand, and speaks clipName with it. */
 export function useIdleHint({ clipName, isEnabled }) {
-  const { appActivity, audio, touchMonitor } = useServices();
-  const isAppActive = useObservable(appActivity);
-  const isRunning = useIsFocused() && isAppActive && isEnabled;
+  const { foregroundState, audio, touchMonitor } = useServices();
+  const isInForeground = useObservable(foregroundState);
+  const isRunning = useIsFocused() && isInForeground && isEnabled;
   const [isHintVisible, setIsHintVisible] = useState(false);
   const schedulerRef = useRef(null);
 

@@ -8,11 +8,11 @@ import { useViewport } from './useViewport';
  * promise a touch cancellation for any of them.
  */
 export function useInterruption(cancelGesture) {
-  const isAppActive = useObservable(useServices().appActivity);
+  const isInForeground = useObservable(useServices().foregroundState);
   const { width, height } = useViewport();
   const onInterruption = useEffectEvent(cancelGesture);
 
   useEffect(() => {
     return () => onInterruption();
-  }, [isAppActive, width, height]);
+  }, [isInForeground, width, height]);
 }

@@ -6,6 +6,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { INFINITE_REPETITIONS } from '../constants/motion';
 
 /**
  * Returns a shared value that eases from 0 to 1 and back every `period` ms. It
@@ -19,7 +20,9 @@ export function useOscillation(period, isActive) {
     if (isActive && !isMotionReduced) {
       const timing = { duration: period / 2, easing: Easing.inOut(Easing.sin) };
       oscillation.set(0);
-      oscillation.set(withRepeat(withTiming(1, timing), -1, true));
+      oscillation.set(
+        withRepeat(withTiming(1, timing), INFINITE_REPETITIONS, true),
+      );
       return () => oscillation.set(withTiming(0));
     }
   }, [isActive, isMotionReduced, oscillation, period]);

@@ -13,17 +13,16 @@ export function useSinglePointer(onPointerEvent) {
   const { touchMonitor } = useServices();
   const [pointerFilter] = useState(createPointerFilter);
 
-  const createTouchHandler =
-    filterTouch =>
-    ({ changedTouches }) => {
+  function createTouchHandler(filterTouch) {
+    return ({ changedTouches }) => {
       const time = performance.now();
-      for (const event of changedTouches.flatMap(touch =>
-        filterTouch(touch, time),
-      )) {
+      const events = changedTouches.flatMap(touch => filterTouch(touch, time));
+      for (const event of events) {
         touchMonitor.reportGesture();
         onPointerEvent(event);
       }
     };
+  }
 
   useInterruption(() =>
     pointerFilter.cancelAllTouches().forEach(onPointerEvent),

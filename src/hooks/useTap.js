@@ -29,6 +29,7 @@ export function useTap({
 }) {
   const { audio, touchMonitor } = useServices();
   const acceptTap = useTapGuard();
+  // By touch id, for each finger that is still within MAX_PRESS_DRIFT.
   const [landingPoints] = useState(() => new Map());
   const pressProgress = useSharedValue(0);
 

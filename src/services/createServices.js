@@ -7,7 +7,15 @@ import { createObservable } from './observable';
 import { createRepositories } from './storage/createRepositories';
 import { createTouchMonitor } from './touchMonitor';
 
-/** Builds everything that outlives a screen, from an entry point's adapters. */
+/**
+ * Builds everything that outlives a screen, from an entry point's adapters, whose
+ * interfaces src/adapters defines. The result holds:
+ * - settings, progress, paintings, writeFailure: see createRepositories.
+ * - audio, touchMonitor: see createAudioController and createTouchMonitor.
+ * - foregroundState: an observable that is true while the app is in the foreground.
+ * - paintDrafts: a Map from item id to an observable of its unsaved painting.
+ * - captureThumbnail, hideSplash, getRandomNumber: the arguments of the same names.
+ */
 export function createServices({
   settingsStore,
   paintingStore,
@@ -24,16 +32,15 @@ export function createServices({
     createId: () => uuid.v4(),
     getTimestamp: () => dayjs().toISOString(),
   });
-  // True while the app is in the foreground.
-  const appActivity = createObservable(true);
+  const foregroundState = createObservable(true);
 
   return {
     ...repositories,
-    appActivity,
+    foregroundState,
     audio: createAudioController({
       createAudioPlayer,
       settings: repositories.settings,
-      appActivity,
+      foregroundState,
       getRandomNumber,
     }),
     paintDrafts: new Map(

@@ -45,7 +45,7 @@ export function pressBackground() {
 
 export async function moveFinger(finger, ...points) {
   await act(async () => {
-    points.forEach(point => finger.recognizer.move(point));
+    points.forEach(point => finger.recognizer.moveTouch(point));
   });
 }
 
@@ -55,7 +55,7 @@ export async function liftFingers(...fingers) {
     for (const finger of fingers) {
       pressedFingers.delete(finger);
       fireTouchEvent('touchEnd');
-      finger.recognizer?.lift();
+      finger.recognizer?.liftTouch();
     }
   });
 }

@@ -13,7 +13,7 @@ const DEFAULT_CONFIGS = {
   LongPressGestureHandler: { minDurationMs: 500, maxDist: 10 },
 };
 
-/** Begins `gesture` for one finger, and returns { move(point), lift() }. */
+/** Begins `gesture` for one finger, and returns { moveTouch(point), liftTouch() }. */
 export function beginGesture(gesture, fingerId, startPoint) {
   const { handlerName, handlerTag } = gesture;
   const config = { ...DEFAULT_CONFIGS[handlerName], ...gesture.config };
@@ -53,7 +53,7 @@ export function beginGesture(gesture, fingerId, startPoint) {
     }
   }
 
-  function move(nextPoint) {
+  function moveTouch(nextPoint) {
     point = nextPoint;
     emitTouch('move');
     const distance = Math.hypot(point.x - startPoint.x, point.y - startPoint.y);
@@ -65,7 +65,7 @@ export function beginGesture(gesture, fingerId, startPoint) {
     }
   }
 
-  function lift() {
+  function liftTouch() {
     emitTouch('up');
     if (handlerName === 'TapGestureHandler') {
       setState(State.ACTIVE);
@@ -73,7 +73,7 @@ export function beginGesture(gesture, fingerId, startPoint) {
     setState(state === State.ACTIVE ? State.END : State.FAILED);
   }
 
-  function begin() {
+  function beginTouch() {
     setState(State.BEGAN);
     emitTouch('down');
     if (handlerName === 'TapGestureHandler') {
@@ -84,11 +84,11 @@ export function beginGesture(gesture, fingerId, startPoint) {
   }
 
   if (config.enabled !== false) {
-    begin();
+    beginTouch();
   }
 
   return {
-    move: nextPoint => isRunning() && move(nextPoint),
-    lift: () => isRunning() && lift(),
+    moveTouch: nextPoint => isRunning() && moveTouch(nextPoint),
+    liftTouch: () => isRunning() && liftTouch(),
   };
 }

@@ -140,7 +140,7 @@ describe('the full-size view', () => {
     expect(getPaintingLabels()).toEqual(['Painting of T']);
   });
 
-  test('says so when the painting cannot be deleted', async () => {
+  test('shows a notice when the painting cannot be deleted', async () => {
     await tapControl('Painting of S');
     device.paintingStore.setWriteFailure(true);
     device.paintingStore.setRemoveFailure(true);

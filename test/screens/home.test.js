@@ -124,7 +124,7 @@ describe('the Gate', () => {
     expect(screen.getByText('Grown-up settings')).toBeOnTheScreen();
   });
 
-  test('uncovers Home at once on an early release', async () => {
+  test('removes its scrim at once on an early release', async () => {
     const finger = await pressControl('For grown-ups');
     expect(countElements('gate-scrim')).toBe(1);
 

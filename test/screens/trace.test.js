@@ -122,7 +122,7 @@ describe('tracing', () => {
     ).toBeOnTheScreen();
   });
 
-  test('wandering off the path plays no sound', async () => {
+  test('a drag off the path plays no sound', async () => {
     audio.clearPlayedClips();
 
     await drawStroke([START, { x: 1, y: 0 }]);
@@ -167,7 +167,7 @@ describe('a finished character', () => {
     ]);
   });
 
-  test('is applauded', () => {
+  test('plays the celebration effect', () => {
     expect(audio.effects.getAudibleClips()).toContain('celebration');
   });
 

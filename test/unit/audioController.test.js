@@ -10,7 +10,7 @@ import { CLIP_DURATION, createFakeAudio } from '../fakes/fakeAudioPlayer';
 const CLIP_TIMEOUT = 5000;
 
 let audio;
-let appActivity;
+let foregroundState;
 let settings;
 let controller;
 
@@ -19,7 +19,7 @@ jest.useFakeTimers();
 beforeEach(() => {
   jest.clearAllTimers();
   audio = createFakeAudio();
-  appActivity = createObservable(true);
+  foregroundState = createObservable(true);
   settings = createObservable({
     musicOn: true,
     sfxOn: true,
@@ -29,7 +29,7 @@ beforeEach(() => {
   controller = createAudioController({
     createAudioPlayer: audio.createAudioPlayer,
     settings,
-    appActivity,
+    foregroundState,
     getRandomNumber: () => 0,
   });
   controller.updateMusic();
@@ -142,7 +142,7 @@ describe('the settings', () => {
 describe('in the background', () => {
   beforeEach(() => {
     playEffectAndSpeech();
-    appActivity.setSnapshot(false);
+    foregroundState.setSnapshot(false);
     audio.clearPlayedClips();
   });
 
@@ -159,7 +159,7 @@ describe('in the background', () => {
   });
 
   test('a return resumes every channel', () => {
-    appActivity.setSnapshot(true);
+    foregroundState.setSnapshot(true);
 
     expect(audio.getAudibleClips()).toEqual([
       'musicbox',
@@ -169,7 +169,7 @@ describe('in the background', () => {
   });
 
   test('a return does not restart the track', () => {
-    appActivity.setSnapshot(true);
+    foregroundState.setSnapshot(true);
 
     expect(audio.music.getPlayedClips()).toEqual([]);
   });
@@ -177,7 +177,7 @@ describe('in the background', () => {
   test('a return leaves music that is off paused', () => {
     updateSettings({ musicOn: false });
 
-    appActivity.setSnapshot(true);
+    foregroundState.setSnapshot(true);
 
     expect(audio.music.getAudibleClips()).toEqual([]);
   });
@@ -186,7 +186,7 @@ describe('in the background', () => {
     controller.stopSpeech();
     const stop = jest.spyOn(audio.voice.players[0], 'stop');
 
-    appActivity.setSnapshot(true);
+    foregroundState.setSnapshot(true);
 
     expect(stop).toHaveBeenCalledTimes(1);
     expect(audio.voice.getAudibleClips()).toEqual([]);

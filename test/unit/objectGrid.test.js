@@ -1,14 +1,12 @@
-import { getObjectFrames } from '../../src/domain/objectGrid';
+import { getObjectRects } from '../../src/domain/objectGrid';
 import { containsPoint, getCenter } from '../../src/domain/rect';
 
 const AREA = { left: 10, top: 20, width: 480, height: 360 };
 const OBJECT_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
-function getRowLengths(frames) {
-  const rowTops = new Set(frames.map(frame => frame.top));
-  return [...rowTops].map(
-    top => frames.filter(frame => frame.top === top).length,
-  );
+function getRowLengths(rects) {
+  const rowTops = new Set(rects.map(rect => rect.top));
+  return [...rowTops].map(top => rects.filter(rect => rect.top === top).length);
 }
 
 function areSquaresOverlapping(first, second) {
@@ -26,39 +24,39 @@ function isInsideArea({ left, top, width, height }) {
 }
 
 test('one object is the largest centred square', () => {
-  expect(getObjectFrames(AREA, 1)).toEqual([
+  expect(getObjectRects(AREA, 1)).toEqual([
     { left: 70, top: 20, width: 360, height: 360 },
   ]);
 });
 
 test('ten objects form rows of 4, 3 and 3', () => {
-  expect(getRowLengths(getObjectFrames(AREA, 10))).toEqual([4, 3, 3]);
+  expect(getRowLengths(getObjectRects(AREA, 10))).toEqual([4, 3, 3]);
 });
 
 test('ten objects form two rows of 5 in a wide area', () => {
-  const frames = getObjectFrames({ ...AREA, height: 200 }, 10);
+  const rects = getObjectRects({ ...AREA, height: 200 }, 10);
 
-  expect(getRowLengths(frames)).toEqual([5, 5]);
+  expect(getRowLengths(rects)).toEqual([5, 5]);
 });
 
 test('a shorter row is centred', () => {
-  const lastFrame = getObjectFrames(AREA, 3).at(-1);
+  const lastRect = getObjectRects(AREA, 3).at(-1);
 
-  expect(getCenter(lastFrame).x).toBe(250);
+  expect(getCenter(lastRect).x).toBe(250);
 });
 
 describe.each(OBJECT_COUNTS)('with objectCount %i', objectCount => {
-  const frames = getObjectFrames(AREA, objectCount);
+  const rects = getObjectRects(AREA, objectCount);
 
-  test('each object has a frame inside the area', () => {
-    expect(frames.map(isInsideArea)).toEqual(Array(objectCount).fill(true));
+  test('each object has a rect inside the area', () => {
+    expect(rects.map(isInsideArea)).toEqual(Array(objectCount).fill(true));
   });
 
-  test('no frames overlap', () => {
-    const overlappingFrames = frames.filter((frame, index) =>
-      frames.slice(0, index).some(other => areSquaresOverlapping(frame, other)),
+  test('no rects overlap', () => {
+    const overlappingRects = rects.filter((rect, index) =>
+      rects.slice(0, index).some(other => areSquaresOverlapping(rect, other)),
     );
 
-    expect(overlappingFrames).toEqual([]);
+    expect(overlappingRects).toEqual([]);
   });
 });

@@ -17,7 +17,7 @@ const TITLE_FONT_SIZE = 23;
  */
 const GrownUpPage = ({ title, primarySections, secondarySections }) => {
   const navigation = useNavigation();
-  const { appActivity } = useServices();
+  const { foregroundState } = useServices();
   const { height, header, body, backButton, isLandscape, spacing, scale } =
     useViewport();
   const [, titleRect] = splitColumns(header, [backButton.width, FLEX], spacing);
@@ -30,8 +30,8 @@ const GrownUpPage = ({ title, primarySections, secondarySections }) => {
   // The child may be the one who brings the app back from the background.
   useFocusEffect(
     useCallback(
-      () => appActivity.subscribe(navigation.popToTop),
-      [appActivity, navigation],
+      () => foregroundState.subscribe(navigation.popToTop),
+      [foregroundState, navigation],
     ),
   );
 

@@ -10,13 +10,16 @@ import MascotFigure from './MascotFigure';
 
 const GIGGLE_DURATION = 1100;
 
-/** The pea as a control: it speaks with the voice and giggles when tapped. */
+/**
+ * The pea as a control: it speaks with the voice and giggles when tapped.
+ * isStill stops only its idle motion.
+ */
 const Mascot = ({ rect, isCheering = false, isStill = false }) => {
   const { t } = useTranslation();
   const { audio } = useServices();
   const isFocused = useIsFocused();
   const isSpeaking = useObservable(
-    audio.voiceActivity,
+    audio.speakingState,
     isActive => isActive && isFocused,
   );
   const [isGiggling, setIsGiggling] = useState(false);

@@ -13,6 +13,15 @@ const SYLLABLE_PERIOD = 280;
 const JUMP_PERIOD = 560;
 // The eyes close over this last part of each inhalation, about 200 ms in all.
 const BLINK_RANGE = [0.992, 0.999];
+const BLINK_SCALES = [1, 0.1];
+
+// The peak effect of each motion: degrees for an angle, otherwise a share of size.
+const JUMP_HEIGHT = 0.12;
+const BREATH_SCALE = 0.035;
+const LEFT_ARM_ANGLES = { breath: 8, cheer: 80 };
+const RIGHT_ARM_ANGLES = { breath: 18, jump: -14 };
+const LEAF_ANGLES = { breath: 7, jump: -12 };
+const MOUTH_SCALES = { cheer: 0.25, syllable: -0.6 };
 
 /** Returns the style of each layer of MascotFigure. */
 export function useMascotMotion({ size, isIdling, isSpeaking, isCheering }) {
@@ -23,28 +32,36 @@ export function useMascotMotion({ size, isIdling, isSpeaking, isCheering }) {
 
   const figure = useAnimatedStyle(() => ({
     transform: [
-      { translateY: -0.12 * size * jump.get() },
-      { scaleY: 1 + 0.035 * breath.get() },
+      { translateY: -JUMP_HEIGHT * size * jump.get() },
+      { scaleY: 1 + BREATH_SCALE * breath.get() },
     ],
   }));
-  const leftArm = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${8 * breath.get() + 80 * cheer.get()}deg` }],
-  }));
-  const rightArm = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${18 * breath.get() - 14 * jump.get()}deg` }],
-  }));
-  const leaves = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${7 * breath.get() - 12 * jump.get()}deg` }],
-  }));
+  const leftArm = useAnimatedStyle(() => {
+    const angle =
+      LEFT_ARM_ANGLES.breath * breath.get() +
+      LEFT_ARM_ANGLES.cheer * cheer.get();
+    return { transform: [{ rotate: `${angle}deg` }] };
+  });
+  const rightArm = useAnimatedStyle(() => {
+    const angle =
+      RIGHT_ARM_ANGLES.breath * breath.get() +
+      RIGHT_ARM_ANGLES.jump * jump.get();
+    return { transform: [{ rotate: `${angle}deg` }] };
+  });
+  const leaves = useAnimatedStyle(() => {
+    const angle =
+      LEAF_ANGLES.breath * breath.get() + LEAF_ANGLES.jump * jump.get();
+    return { transform: [{ rotate: `${angle}deg` }] };
+  });
   const eyes = useAnimatedStyle(() => ({
     transform: [
-      { scaleY: interpolate(breath.get(), BLINK_RANGE, [1, 0.1], 'clamp') },
+      { scaleY: interpolate(breath.get(), BLINK_RANGE, BLINK_SCALES, 'clamp') },
     ],
   }));
   const mouth = useAnimatedStyle(() => ({
     transform: [
-      { scale: 1 + 0.25 * cheer.get() },
-      { scaleY: 1 - 0.6 * syllable.get() },
+      { scale: 1 + MOUTH_SCALES.cheer * cheer.get() },
+      { scaleY: 1 + MOUTH_SCALES.syllable * syllable.get() },
     ],
   }));
 

@@ -10,16 +10,23 @@ import AnimatedFrame from './AnimatedFrame';
 
 const STAGGER_INTERVAL = 40;
 
-/** A frame that springs to full size on mount, after `index` siblings. */
-const ScaleIn = ({ rect, index = 0, transformOrigin = 'center', children }) => {
+/** A frame that springs to full size on mount, after `staggerIndex` siblings. */
+const ScaleIn = ({
+  rect,
+  staggerIndex = 0,
+  transformOrigin = 'center',
+  children,
+}) => {
   const scale = useSharedValue(0);
   const style = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
 
   useEffect(() => {
-    scale.set(withDelay(index * STAGGER_INTERVAL, withSpring(1, SPRING)));
-  }, [index, scale]);
+    scale.set(
+      withDelay(staggerIndex * STAGGER_INTERVAL, withSpring(1, SPRING)),
+    );
+  }, [staggerIndex, scale]);
 
   return (
     <AnimatedFrame rect={rect} style={[{ transformOrigin }, style]}>

@@ -6,8 +6,12 @@ import AnimatedFrame from '../motion/AnimatedFrame';
 import Picture from '../Picture';
 
 // Shares of the duration: the star grows, holds still, then flies.
-const GROWN_AT = 0.2;
-const DEPARTS_AT = 0.5;
+const GROWTH_END = 0.2;
+const FLIGHT_START = 0.5;
+const SCALE_TIMES = [0, GROWTH_END, FLIGHT_START, 1];
+const SCALE_VALUES = [0, 1.1, 1, 0.3];
+// Two fifths of a turn, which leaves a five-pointed star upright.
+const FLIGHT_ANGLE = 144;
 
 const FlyingStar = ({ card, starCounter }) => {
   const progress = useTimeline(STAR_FLIGHT_DURATION);
@@ -18,21 +22,15 @@ const FlyingStar = ({ card, starCounter }) => {
 
   const style = useAnimatedStyle(() => {
     const time = progress.get();
-    const flight = interpolate(time, [DEPARTS_AT, 1], [0, 1], 'clamp') ** 2;
+    const flight = interpolate(time, [FLIGHT_START, 1], [0, 1], 'clamp') ** 2;
     const arcWidth = (size / 2) * Math.sin(Math.PI * flight);
     return {
       opacity: time < 1 ? 1 : 0,
       transform: [
         { translateX: (end.x - start.x) * flight - arcWidth },
         { translateY: (end.y - start.y) * flight },
-        {
-          scale: interpolate(
-            time,
-            [0, GROWN_AT, DEPARTS_AT, 1],
-            [0, 1.1, 1, 0.3],
-          ),
-        },
-        { rotate: `${144 * flight}deg` },
+        { scale: interpolate(time, SCALE_TIMES, SCALE_VALUES) },
+        { rotate: `${FLIGHT_ANGLE * flight}deg` },
       ],
     };
   });

@@ -12,6 +12,9 @@ import ScaleIn from '../motion/ScaleIn';
 import Overlay from '../Overlay';
 import WordLabel from '../WordLabel';
 
+// Delays the panel while the work moves aside.
+const PANEL_STAGGER_INDEX = 4;
+
 /**
  * Draws the child's work in `box`. When isRevealed, the work moves aside and the
  * item's picture and word appear next to it.
@@ -42,7 +45,7 @@ const PictureReveal = ({ item, card, box, isRevealed, children }) => {
         {children}
       </AnimatedFrame>
       {isRevealed && (
-        <ScaleIn rect={panel} index={4}>
+        <ScaleIn rect={panel} staggerIndex={PANEL_STAGGER_INDEX}>
           <ItemPicture item={item} rect={picture} />
           <WordLabel item={item} rect={word} />
         </ScaleIn>

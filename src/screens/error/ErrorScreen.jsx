@@ -10,11 +10,16 @@ import { getCenter } from '../../domain/rect';
 import { useSystemBackBlocker } from '../../hooks/useSystemBackBlocker';
 import { useViewport } from '../../hooks/useViewport';
 
+const MAX_MASCOT_RATIOS = { width: 0.65, height: 0.45 };
+
 /** Replaces the whole stack after a render error. Resetting it opens Home. */
 const ErrorScreen = ({ resetErrorBoundary }) => {
   const { t } = useTranslation();
   const { content, scale, spacing } = useViewport();
-  const mascotSize = Math.min(content.width * 0.65, content.height * 0.45);
+  const mascotSize = Math.min(
+    content.width * MAX_MASCOT_RATIOS.width,
+    content.height * MAX_MASCOT_RATIOS.height,
+  );
 
   useSystemBackBlocker(true);
 

@@ -15,6 +15,9 @@ export const PAINTING_RADIUS_RATIO = 0.17;
 const PREFERRED_CELL_SIZE = 180;
 const EASEL_ASPECT_RATIO = 2 / 3;
 const MAX_EASEL_WIDTH_RATIO = 0.8;
+// Shares of the easel's width.
+const MASCOT_SIZE_RATIO = 0.46;
+const MASCOT_CENTER_X_RATIO = 0.1;
 
 export function getEmptyLayout({
   body,
@@ -35,10 +38,10 @@ export function getEmptyLayout({
     width,
     height: width / EASEL_ASPECT_RATIO,
   });
-  const mascotSize = width * 0.46;
+  const mascotSize = width * MASCOT_SIZE_RATIO;
   const mascot = createSquareAt(
     {
-      x: easel.left + width * 0.1,
+      x: easel.left + width * MASCOT_CENTER_X_RATIO,
       y: easel.top + easel.height - mascotSize / 2,
     },
     mascotSize,

@@ -40,10 +40,10 @@ const HomeScreen = ({ navigation }) => {
       <StarCounter rect={layout.starCounter} />
       <Wordmark rect={layout.wordmark} />
       {ACTIVITIES.map((activity, index) => (
-        <ScaleIn key={activity} rect={layout.tiles[index]} index={index}>
+        <ScaleIn key={activity} rect={layout.tiles[index]} staggerIndex={index}>
           <ActivityTile
             activity={activity}
-            size={layout.tiles[index]}
+            rect={layout.tiles[index]}
             onPress={() => openActivity(activity)}
           />
         </ScaleIn>

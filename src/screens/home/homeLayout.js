@@ -13,18 +13,27 @@ import {
 
 const TILE_ASPECT_RATIO = 1.18;
 const MIN_GROUND_HEIGHT = 88;
+const MIN_GROUND_HEIGHT_RATIO = 0.25;
+const MIN_GALLERY_BUTTON_SIZE = MIN_TARGET_SIZE + 8;
 const WORDMARK_ROW_HEIGHT = 56;
 // A portrait screen with this much height to spare gives the wordmark a row.
 const WORDMARK_ROW_THRESHOLD = 220;
+// Shares of the ground's width and height.
+const MAX_MASCOT_WIDTH_RATIO = 0.42;
+const GALLERY_BUTTON_HEIGHT_RATIO = 0.7;
 
 function getTileGridHeight({ body, spacing }, { columnCount, rowCount }) {
   const tileWidth = (body.width - spacing * (columnCount - 1)) / columnCount;
   return rowCount * tileWidth * TILE_ASPECT_RATIO + spacing * (rowCount - 1);
 }
 
+/** Returns the rects [wordmark, tiles, ground]. */
 function splitBody(viewport, grid) {
   const { body, header, isLandscape, scale, spacing, starCounter } = viewport;
-  const minGroundHeight = Math.max(MIN_GROUND_HEIGHT * scale, body.height / 4);
+  const minGroundHeight = Math.max(
+    MIN_GROUND_HEIGHT * scale,
+    body.height * MIN_GROUND_HEIGHT_RATIO,
+  );
   const tilesHeight = Math.min(
     getTileGridHeight(viewport, grid),
     body.height - minGroundHeight - spacing,
@@ -57,10 +66,13 @@ export function getHomeLayout(viewport) {
     ? { columnCount: 4, rowCount: 1 }
     : { columnCount: 2, rowCount: 2 };
   const [wordmark, tiles, ground] = splitBody(viewport, grid);
-  const mascotSize = Math.min(ground.height, ground.width * 0.42);
+  const mascotSize = Math.min(
+    ground.height,
+    ground.width * MAX_MASCOT_WIDTH_RATIO,
+  );
   const galleryButtonSize = clamp(
-    ground.height * 0.7,
-    MIN_TARGET_SIZE + 8,
+    ground.height * GALLERY_BUTTON_HEIGHT_RATIO,
+    MIN_GALLERY_BUTTON_SIZE,
     MAX_BUTTON_SIZE * scale,
   );
 

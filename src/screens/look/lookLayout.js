@@ -1,5 +1,5 @@
 import { MIN_TARGET_SIZE } from '../../constants/tokens';
-import { getObjectFrames } from '../../domain/objectGrid';
+import { getObjectRects } from '../../domain/objectGrid';
 import {
   alignRect,
   fitSquare,
@@ -15,20 +15,31 @@ const SIDE_BY_SIDE_ASPECT_RATIO = 1.1;
 const PADDING_RATIO = 0.04;
 // Ten objects need four targets in a row.
 const MIN_OBJECTS_WIDTH = 4 * MIN_TARGET_SIZE;
+const OBJECTS_WIDTH_RATIO = 0.62;
+const STACKED_HEIGHT_RATIOS = { glyphs: 0.27, word: 0.125 };
+// Side by side, the glyphs and the word form a text area in the left column.
+const TEXT_AREA_HEIGHT_RATIO = 0.8;
+const MAX_TEXT_AREA_ASPECT_RATIO = 1.5;
+const TEXT_AREA_WORD_RATIO = 0.3;
 
 function splitStacked(area, padding) {
   const [glyphs, picture, word] = splitRows(
     insetRect(area, 0, padding / 2),
-    [area.height * 0.27, FLEX, area.height * 0.125],
+    [
+      area.height * STACKED_HEIGHT_RATIOS.glyphs,
+      FLEX,
+      area.height * STACKED_HEIGHT_RATIOS.word,
+    ],
     padding / 2,
   );
   return { glyphs, picture, word };
 }
 
 function splitSideBySide(area, padding, item) {
-  const minPictureWidth =
-    item.kind === 'number' ? Math.max(MIN_OBJECTS_WIDTH, area.width * 0.62) : 0;
-  const pictureWidth = Math.max(area.width / 2, minPictureWidth);
+  const pictureWidth =
+    item.kind === 'number'
+      ? Math.max(MIN_OBJECTS_WIDTH, area.width * OBJECTS_WIDTH_RATIO)
+      : area.width / 2;
   const [column, picture] = splitColumns(
     area,
     [FLEX, pictureWidth],
@@ -36,9 +47,15 @@ function splitSideBySide(area, padding, item) {
   );
   const textArea = alignRect(column, {
     width: column.width,
-    height: Math.min(column.height * 0.8, column.width * 1.5),
+    height: Math.min(
+      column.height * TEXT_AREA_HEIGHT_RATIO,
+      column.width * MAX_TEXT_AREA_ASPECT_RATIO,
+    ),
   });
-  const [glyphs, word] = splitRows(textArea, [FLEX, textArea.height * 0.3]);
+  const [glyphs, word] = splitRows(textArea, [
+    FLEX,
+    textArea.height * TEXT_AREA_WORD_RATIO,
+  ]);
   return { glyphs, picture, word };
 }
 
@@ -59,7 +76,7 @@ export function getHintPoint({ target, objectIndex }, item, layout) {
   const { picture } = getCardParts(item, layout.card);
   return getCenter(
     target === 'object'
-      ? getObjectFrames(picture, item.count)[objectIndex]
+      ? getObjectRects(picture, item.count)[objectIndex]
       : fitSquare(picture),
   );
 }

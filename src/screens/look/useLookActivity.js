@@ -83,7 +83,9 @@ export function useLookActivity(initialItemId) {
   };
 
   const onMount = useEffectEvent(restartCard);
-  useEffect(() => onMount(), []);
+  useEffect(() => {
+    onMount();
+  }, []);
 
   return {
     card,

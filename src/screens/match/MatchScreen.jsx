@@ -76,7 +76,9 @@ const MatchScreen = () => {
       })}
       {hintSlotIndex !== null && (
         <HintHand
-          points={[layout.slots[hintSlotIndex], layout.socket].map(getCenter)}
+          points={[layout.slots[hintSlotIndex], layout.answerSlot].map(
+            getCenter,
+          )}
         />
       )}
       <RewardOverlay

@@ -13,26 +13,27 @@ import {
 
 const SLOT_LENGTHS = [FLEX, FLEX, FLEX];
 const MAX_CHOICE_SIZE = 112;
+const MIN_GROUND_HEIGHT_RATIO = 0.25;
 
-function getChoiceSize(trayLength, { scale, spacing }) {
+function getChoiceSize(availableLength, { scale, spacing }) {
   return Math.min(
     MAX_CHOICE_SIZE * scale,
-    (trayLength - 2 * spacing) / SLOT_LENGTHS.length,
+    (availableLength - 2 * spacing) / SLOT_LENGTHS.length,
   );
 }
 
 /** `splitArea` is splitRows or splitColumns. */
 function splitCard(card, choiceSize, splitArea) {
   const padding = getShortSide(card) * CARD_PADDING_RATIO;
-  const [subject, socketArea] = splitArea(
+  const [pictureArea, answerArea] = splitArea(
     insetRect(card, padding),
     [FLEX, choiceSize],
     padding / 2,
   );
   return {
     card,
-    subject,
-    socket: alignSquare(socketArea, choiceSize),
+    pictureArea,
+    answerSlot: alignSquare(answerArea, choiceSize),
     choiceRadius: choiceSize * TILE_RADIUS_RATIO,
   };
 }
@@ -42,14 +43,20 @@ function getPortraitLayout(viewport) {
   const choiceSize = getChoiceSize(body.width, viewport);
   const [card, ground] = splitRows(
     body,
-    [FLEX, Math.max(choiceSize + spacing, body.height / 4)],
+    [
+      FLEX,
+      Math.max(choiceSize + spacing, body.height * MIN_GROUND_HEIGHT_RATIO),
+    ],
     spacing,
   );
-  const tray = alignRect(ground, { width: ground.width, height: choiceSize });
+  const choiceArea = alignRect(ground, {
+    width: ground.width,
+    height: choiceSize,
+  });
   const mascot = alignSquare(header, header.height + spacing, ALIGN.top);
   return {
     ...splitCard(card, choiceSize, splitRows),
-    slots: splitColumns(tray, SLOT_LENGTHS, spacing).map(slot =>
+    slots: splitColumns(choiceArea, SLOT_LENGTHS, spacing).map(slot =>
       fitSquare(slot),
     ),
     mascot,
@@ -60,7 +67,7 @@ function getPortraitLayout(viewport) {
 function getLandscapeLayout(viewport) {
   const { backButton, content, spacing, starCounter } = viewport;
   const choiceSize = getChoiceSize(content.height, viewport);
-  const [, card, tray, rightColumn] = splitColumns(
+  const [, card, choiceArea, rightColumn] = splitColumns(
     content,
     [backButton.width, FLEX, choiceSize, starCounter.width],
     spacing,
@@ -68,12 +75,14 @@ function getLandscapeLayout(viewport) {
   const isCardWide = card.width > card.height;
   return {
     ...splitCard(card, choiceSize, isCardWide ? splitColumns : splitRows),
-    slots: splitRows(tray, SLOT_LENGTHS, spacing).map(slot => fitSquare(slot)),
+    slots: splitRows(choiceArea, SLOT_LENGTHS, spacing).map(slot =>
+      fitSquare(slot),
+    ),
     mascot: fitSquare(rightColumn, ALIGN.bottom),
   };
 }
 
-/** Returns screen rects. `subject` holds the picture and `socket` the answer. */
+/** Returns screen rects. Choices start in `slots`; the correct one ends in `answerSlot`. */
 export function getMatchLayout(viewport) {
   return viewport.isLandscape
     ? getLandscapeLayout(viewport)

@@ -15,7 +15,7 @@ import { useServices } from '../../context/ServicesContext';
 import { containsPoint, getCenter } from '../../domain/rect';
 import { useObservable } from '../../hooks/useObservable';
 
-const AT_SLOT = { x: 0, y: 0 };
+const ZERO_OFFSET = { x: 0, y: 0 };
 const LIFT_SCALE = 0.12;
 const UNHELD_OPACITY = 0.7;
 const LIFT_ANGLE = 7;
@@ -25,7 +25,7 @@ const WIGGLE_STEP_DURATION = 70;
 /** Moves a choice on the UI thread, and reports its pick-up, tap and drop. */
 export function useChoiceDrag({
   slot,
-  layout: { card, socket },
+  layout: { card, answerSlot },
   isTargetHovered,
   isAnyChoiceHeld,
   isAnswer,
@@ -34,15 +34,15 @@ export function useChoiceDrag({
   onTap,
   onDrop,
 }) {
-  const { appActivity, touchMonitor } = useServices();
-  const isAppActive = useObservable(appActivity);
-  const offset = useSharedValue(AT_SLOT);
+  const { foregroundState, touchMonitor } = useServices();
+  const isInForeground = useObservable(foregroundState);
+  const offset = useSharedValue(ZERO_OFFSET);
   const isHeld = useSharedValue(false);
   const lift = useSharedValue(0);
   const wiggleAngle = useSharedValue(0);
   const slotCenter = getCenter(slot);
-  const socketX = socket.left - slot.left;
-  const socketY = socket.top - slot.top;
+  const answerOffsetX = answerSlot.left - slot.left;
+  const answerOffsetY = answerSlot.top - slot.top;
   const isPlaced = isAnswer && isSolved;
 
   const isOverTarget = ({ translationX, translationY }) => {
@@ -75,7 +75,7 @@ export function useChoiceDrag({
       offset.set(
         withDelay(
           steps.length * WIGGLE_STEP_DURATION,
-          withSpring(AT_SLOT, SPRING),
+          withSpring(ZERO_OFFSET, SPRING),
         ),
       );
     }
@@ -88,8 +88,8 @@ export function useChoiceDrag({
     offset.set(withSpring(restingOffset, SPRING));
   });
   useEffect(() => {
-    onSettle(isPlaced ? { x: socketX, y: socketY } : AT_SLOT);
-  }, [isAppActive, isPlaced, isSolved, socketX, socketY]);
+    onSettle(isPlaced ? { x: answerOffsetX, y: answerOffsetY } : ZERO_OFFSET);
+  }, [isInForeground, isPlaced, isSolved, answerOffsetX, answerOffsetY]);
 
   const gesture = Gesture.Pan()
     .enabled(!isSolved)
@@ -115,7 +115,7 @@ export function useChoiceDrag({
         scheduleOnRN(dropOnTarget);
         return;
       }
-      offset.set(withSpring(AT_SLOT, SPRING));
+      offset.set(withSpring(ZERO_OFFSET, SPRING));
       const drift = Math.hypot(event.translationX, event.translationY);
       if (drift <= MAX_PRESS_DRIFT) {
         scheduleOnRN(onTap);

@@ -17,10 +17,10 @@ import { createObservable } from '../../services/observable';
 
 const WRONG_DROPS_BEFORE_HIGHLIGHT = 3;
 const NEXT_ROUND_DELAY = 2800;
-// The idle hint starts here whatever the answer is, so it gives nothing away.
+// The idle hint starts here whatever the answer is, so it does not reveal it.
 const MIDDLE_SLOT_INDEX = 1;
 
-function getPromptClips({ round }) {
+function getPromptClips(round) {
   const target = getItem(round.targetId);
   return target.kind === 'number'
     ? [PROMPT_CLIPS.matchNumber]
@@ -58,13 +58,13 @@ export function useMatchActivity() {
   useEffect(() => {
     audio.playSpeech([
       ACTIVITY_CLIPS.match,
-      ...getPromptClips(roundState.getSnapshot()),
+      ...getPromptClips(roundState.getSnapshot().round),
     ]);
   }, [audio, roundState]);
 
   const openNextRound = () => {
     roundState.setSnapshot(createRoundState(round));
-    audio.enqueueSpeech(getPromptClips(roundState.getSnapshot()));
+    audio.enqueueSpeech(getPromptClips(roundState.getSnapshot().round));
   };
   useTimeout(openNextRound, isSolved ? NEXT_ROUND_DELAY : null);
 
@@ -73,7 +73,7 @@ export function useMatchActivity() {
       audio.playSpeech(clipNames);
     }
   };
-  const repeatPrompt = () => playUnlessSolved(getPromptClips({ round }));
+  const repeatPrompt = () => playUnlessSolved(getPromptClips(round));
   const pickUpChoice = itemId => playUnlessSolved([getItem(itemId).nameAudio]);
 
   const tapChoice = slotIndex => {

@@ -24,7 +24,7 @@ const PaintScreen = ({ route }) => {
   const layout = getPaintLayout(useViewport());
   const item = getItem(route.params.itemId);
   const {
-    draft,
+    draftState,
     canvasRef,
     tool,
     hasPaint,
@@ -45,7 +45,7 @@ const PaintScreen = ({ route }) => {
         ref={canvasRef}
         item={item}
         rect={layout.card}
-        draft={draft}
+        draftState={draftState}
         onPointerEvent={handlePointerEvent}
       />
       <BackButton />
@@ -61,7 +61,7 @@ const PaintScreen = ({ route }) => {
       <Palette layout={layout} selectedTool={tool} onSelectTool={selectTool} />
       <CanvasAction
         rect={layout.actionCell}
-        draft={draft}
+        draftState={draftState}
         isSaved={isSaved}
         onClear={clearCanvas}
         onUndo={restoreCanvas}

@@ -19,6 +19,7 @@ import {
 
 const PALETTE_PADDING = 6;
 const PALETTE_LINE_SIZE = 68;
+const CRAYONS_PER_LINE = 4;
 const DONE_BUTTON_SIZE = 76;
 const MIN_CARD_ASPECT_RATIO = 0.9;
 // The hint's zigzag along the first stroke, in box widths.
@@ -28,18 +29,22 @@ const SCRIBBLE_POINT_COUNT = 8;
 
 /** Ten cells sit in two lines of five, or in three of four if five do not fit. */
 function getPaletteShape(availableLength, scale) {
-  const fitsFive = availableLength >= 5 * MIN_TARGET_SIZE + 2 * PALETTE_PADDING;
-  const thickness = fitsFive
-    ? 2 * PALETTE_LINE_SIZE * scale
-    : 3 * MIN_TARGET_SIZE;
-  return {
-    lineCount: fitsFive ? 2 : 3,
-    lineLength: fitsFive ? 5 : 4,
-    thickness: thickness + 2 * PALETTE_PADDING,
+  const padding = 2 * PALETTE_PADDING;
+  const longShape = {
+    lineCount: 2,
+    lineLength: CRAYONS_PER_LINE + 1,
+    thickness: 2 * PALETTE_LINE_SIZE * scale + padding,
   };
+  const shortShape = {
+    lineCount: 3,
+    lineLength: CRAYONS_PER_LINE,
+    thickness: 3 * MIN_TARGET_SIZE + padding,
+  };
+  const requiredLength = longShape.lineLength * MIN_TARGET_SIZE + padding;
+  return availableLength >= requiredLength ? longShape : shortShape;
 }
 
-/** The crayons fill a 4 x 2 block; the eraser and the action sit beside it. */
+/** The eraser and the action end the two crayon lines, or are centred in a third. */
 function getPaletteCells(palette, { lineCount, lineLength }, isLandscape) {
   const area = insetRect(palette, PALETTE_PADDING);
   const [splitAcross, splitAlong] = isLandscape
@@ -48,11 +53,14 @@ function getPaletteCells(palette, { lineCount, lineLength }, isLandscape) {
   const lines = splitAcross(area, Array(lineCount).fill(FLEX)).map(line =>
     splitAlong(line, Array(lineLength).fill(FLEX)),
   );
-  const [eraserCell, actionCell] =
-    lineCount === 2 ? [lines[0][4], lines[1][4]] : [lines[2][1], lines[2][2]];
+  const [firstLine, secondLine, thirdLine] = lines;
+  const crayonLines = [firstLine, secondLine];
+  const [eraserCell, actionCell] = thirdLine
+    ? thirdLine.slice(1, -1)
+    : crayonLines.map(line => line.at(-1));
   return {
     palette,
-    crayonCells: [...lines[0].slice(0, 4), ...lines[1].slice(0, 4)],
+    crayonCells: crayonLines.flatMap(line => line.slice(0, CRAYONS_PER_LINE)),
     eraserCell,
     actionCell,
   };

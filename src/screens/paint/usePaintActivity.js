@@ -21,14 +21,14 @@ import { useObservable } from '../../hooks/useObservable';
 const DEFAULT_CRAYON = 'red';
 
 /**
- * `draft` is an observable that outlives the screen. `lastSave` is
- * { isSaved, strokes } from a tap on the tick until the next stroke.
+ * `draftState` is an observable of the draft, and outlives the screen. `lastSave`
+ * is { isSaved, strokes } from a tap on the tick until the next stroke.
  */
 export function usePaintActivity(item) {
   const { audio, captureThumbnail, paintDrafts, paintings, progress } =
     useServices();
-  const draft = paintDrafts.get(item.id);
-  const hasPaint = useObservable(draft, snapshot => snapshot.hasPaint);
+  const draftState = paintDrafts.get(item.id);
+  const hasPaint = useObservable(draftState, snapshot => snapshot.hasPaint);
   const canvasRef = useRef(null);
   const [tool, setTool] = useState(DEFAULT_CRAYON);
   const [lastSave, setLastSave] = useState(null);
@@ -49,32 +49,35 @@ export function usePaintActivity(item) {
   };
 
   // On an empty canvas, a selected eraser would look like a broken crayon.
-  const emptyCanvas = emptyDraft => {
-    draft.setSnapshot(emptyDraft);
+  const resetCanvas = emptyDraft => {
+    draftState.setSnapshot(emptyDraft);
     setTool(currentTool =>
       currentTool === ERASER ? DEFAULT_CRAYON : currentTool,
     );
   };
 
   const handlePointerEvent = event => {
-    draft.setSnapshot(
-      applyPaintEvent(draft.getSnapshot(), event, { tool, itemId: item.id }),
+    draftState.setSnapshot(
+      applyPaintEvent(draftState.getSnapshot(), event, {
+        tool,
+        itemId: item.id,
+      }),
     );
     if (event.type === 'down') {
       setLastSave(null);
     }
-    if (event.type === 'up' && isDraftFull(draft.getSnapshot())) {
+    if (event.type === 'up' && isDraftFull(draftState.getSnapshot())) {
       showHint();
     }
   };
 
   const savePainting = async () => {
-    if (draft.getSnapshot().isSaving) {
+    if (draftState.getSnapshot().isSaving) {
       return;
     }
     audio.stopSpeech();
-    draft.setSnapshot({ ...draft.getSnapshot(), isSaving: true });
-    const strokes = getDraftStrokes(draft.getSnapshot());
+    draftState.setSnapshot({ ...draftState.getSnapshot(), isSaving: true });
+    const strokes = getDraftStrokes(draftState.getSnapshot());
     // Without a thumbnail, the Gallery draws the strokes.
     const thumbnailBase64 = await captureThumbnail(canvasRef).catch(() => null);
     const isSaved = await paintings.savePainting({
@@ -84,9 +87,9 @@ export function usePaintActivity(item) {
     });
 
     if (isSaved) {
-      emptyCanvas(EMPTY_DRAFT);
+      resetCanvas(EMPTY_DRAFT);
     } else {
-      draft.setSnapshot({ ...draft.getSnapshot(), isSaving: false });
+      draftState.setSnapshot({ ...draftState.getSnapshot(), isSaving: false });
     }
     setLastSave({ isSaved, strokes });
     startCelebration({
@@ -96,7 +99,7 @@ export function usePaintActivity(item) {
   };
 
   return {
-    draft,
+    draftState,
     canvasRef,
     tool,
     hasPaint,
@@ -106,7 +109,8 @@ export function usePaintActivity(item) {
     selectTool,
     handlePointerEvent,
     savePainting,
-    clearCanvas: () => emptyCanvas(clearDraft(draft.getSnapshot())),
-    restoreCanvas: () => draft.setSnapshot(undoClear(draft.getSnapshot())),
+    clearCanvas: () => resetCanvas(clearDraft(draftState.getSnapshot())),
+    restoreCanvas: () =>
+      draftState.setSnapshot(undoClear(draftState.getSnapshot())),
   };
 }

@@ -16,13 +16,13 @@ function splitScreen({
   if (!isLandscape) {
     return splitRows(body, [header.height, FLEX], spacing);
   }
-  const [, gap] = splitColumns(
+  const [, tabBarArea] = splitColumns(
     header,
     [backButton.width, FLEX, starCounter.width],
     2 * spacing,
   );
-  const width = Math.min(gap.width, MAX_TAB_BAR_WIDTH * scale);
-  return [alignRect(gap, { width, height: header.height }), body];
+  const width = Math.min(tabBarArea.width, MAX_TAB_BAR_WIDTH * scale);
+  return [alignRect(tabBarArea, { width, height: header.height }), body];
 }
 
 export function getPickerLayout(viewport) {

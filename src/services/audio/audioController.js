@@ -8,12 +8,12 @@ const DUCKED_MUSIC_VOLUME = 0.1;
 
 /**
  * Owns every AudioPlayer: one for music, one for the voice and one per effect.
- * It follows the `settings` and `appActivity` observables by itself.
+ * It follows the `settings` and `foregroundState` observables by itself.
  */
 export function createAudioController({
   createAudioPlayer,
   settings,
-  appActivity,
+  foregroundState,
   getRandomNumber,
 }) {
   const musicPlayer = createAudioPlayer({ isLooping: true });
@@ -23,25 +23,25 @@ export function createAudioController({
       createAudioPlayer({ preloadedClipName: clipName }),
     ]),
   );
-  const voiceActivity = createObservable(false);
+  const speakingState = createObservable(false);
   const isVoiceMuted = () => !settings.getSnapshot().voiceOn;
   const voiceQueue = createVoiceQueue({
     player: createAudioPlayer(),
     isMuted: isVoiceMuted,
     onBusyChange: isBusy =>
-      voiceActivity.setSnapshot(isBusy && !isVoiceMuted()),
+      speakingState.setSnapshot(isBusy && !isVoiceMuted()),
   });
   let loadedTrack = null;
   let previousCheerClip = null;
 
   function updateMusicVolume() {
-    const isSpeaking = voiceActivity.getSnapshot();
+    const isSpeaking = speakingState.getSnapshot();
     musicPlayer.setVolume(isSpeaking ? DUCKED_MUSIC_VOLUME : MUSIC_VOLUME);
   }
 
   function updateMusic() {
     const { musicOn, track } = settings.getSnapshot();
-    if (!musicOn || !appActivity.getSnapshot()) {
+    if (!musicOn || !foregroundState.getSnapshot()) {
       musicPlayer.pause();
     } else if (track === loadedTrack) {
       musicPlayer.resume();
@@ -57,7 +57,7 @@ export function createAudioController({
     for (const player of effectPlayers.values()) {
       if (!settings.getSnapshot().sfxOn) {
         player.stop();
-      } else if (appActivity.getSnapshot()) {
+      } else if (foregroundState.getSnapshot()) {
         player.resume();
       } else {
         player.pause();
@@ -68,26 +68,28 @@ export function createAudioController({
   function updatePlayers() {
     updateMusic();
     updateEffects();
-    voiceQueue.setPaused(!appActivity.getSnapshot());
+    voiceQueue.setPaused(!foregroundState.getSnapshot());
   }
 
   updateMusicVolume();
-  voiceActivity.subscribe(updateMusicVolume);
+  speakingState.subscribe(updateMusicVolume);
   settings.subscribe(updatePlayers);
-  appActivity.subscribe(updatePlayers);
+  foregroundState.subscribe(updatePlayers);
 
   return {
     /** Observable that is true while an audible voice sequence runs. */
-    voiceActivity,
+    speakingState,
+    /** These take the steps that createVoiceQueue describes. */
     playSpeech: voiceQueue.replaceSteps,
     enqueueSpeech: voiceQueue.appendSteps,
+
     stopSpeech: voiceQueue.cancelSteps,
 
     /** Starts the music if it is enabled and not playing. */
     updateMusic,
 
     playEffect(clipName) {
-      if (settings.getSnapshot().sfxOn && appActivity.getSnapshot()) {
+      if (settings.getSnapshot().sfxOn && foregroundState.getSnapshot()) {
         const player = effectPlayers.get(clipName);
         player.play(clipName).catch(player.stop);
       }

@@ -33,6 +33,7 @@ export function createVoiceQueue({ player, isMuted, onBusyChange }) {
     while (steps === activeSteps && steps.length > 0) {
       const { clipName, minDuration = 0, onStart, onEnd } = steps[0];
       if (timers.isPaused()) {
+        // Resolves when the pause ends.
         await timers.waitFor(0);
       }
       onStart?.();

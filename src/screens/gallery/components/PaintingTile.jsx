@@ -19,7 +19,7 @@ const PaintingTile = ({ painting, index, rect, onPress }) => {
         transform: [{ rotate: TILT_ANGLES[index % TILT_ANGLES.length] }],
       }}
     >
-      <ScaleIn index={Math.min(index, MAX_STAGGER_INDEX)}>
+      <ScaleIn staggerIndex={Math.min(index, MAX_STAGGER_INDEX)}>
         <RaisedButton
           style={StyleSheet.absoluteFill}
           borderRadius={rect.width * PAINTING_RADIUS_RATIO}

@@ -19,22 +19,28 @@ const ART_COMPONENTS = {
 };
 // Bold text of this size counts as large, for which a 3:1 contrast suffices.
 const MIN_LABEL_SIZE = 18.7;
+// Shares of the tile's short side.
+const BORDER_WIDTH_RATIO = 0.05;
+const BORDER_RADIUS_RATIO = 0.19;
+const LABEL_SIZE_RATIO = 0.12;
 
-const ActivityTile = ({ activity, size, onPress }) => {
+const ActivityTile = ({ activity, rect, onPress }) => {
   const { t } = useTranslation();
   const palette = ACTIVITY_PALETTES[activity];
   const Art = ART_COMPONENTS[activity];
   const label = t(`activities.${activity}`);
+  // White has too little contrast on Match's amber.
+  const labelColor = activity === 'match' ? COLORS.ink.DEFAULT : COLORS.white;
 
-  const shortSide = getShortSide(size);
-  const borderWidth = shortSide * 0.05;
-  const borderRadius = shortSide * 0.19;
-  const labelSize = Math.max(MIN_LABEL_SIZE, shortSide * 0.12);
+  const shortSide = getShortSide(rect);
+  const borderWidth = shortSide * BORDER_WIDTH_RATIO;
+  const borderRadius = shortSide * BORDER_RADIUS_RATIO;
+  const labelSize = Math.max(MIN_LABEL_SIZE, shortSide * LABEL_SIZE_RATIO);
   const face = {
     left: borderWidth,
     top: borderWidth,
-    width: size.width - 2 * borderWidth,
-    height: size.height - borderWidth - BUTTON_EDGE_HEIGHT,
+    width: rect.width - 2 * borderWidth,
+    height: rect.height - borderWidth - BUTTON_EDGE_HEIGHT,
   };
   const [panel, labelRect] = splitRows(face, [FLEX, 2 * labelSize]);
   const artRect = fitSquare(panel);
@@ -58,10 +64,7 @@ const ActivityTile = ({ activity, size, onPress }) => {
         <Art size={artRect.width} />
       </Frame>
       <Frame rect={labelRect} className="items-center justify-center">
-        <DisplayText
-          size={labelSize}
-          color={activity === 'match' ? COLORS.ink.DEFAULT : COLORS.white}
-        >
+        <DisplayText size={labelSize} color={labelColor}>
           {label}
         </DisplayText>
       </Frame>

@@ -24,19 +24,26 @@ const Garden = ({ layout: { ground, mascot, galleryButton } }) => {
   const flowerSize = Math.sqrt(
     (ground.width * ground.height) / GROUND_TO_FLOWER_AREA_RATIO,
   );
-  const flowers = getFlowerRects({
+  const flowerRects = getFlowerRects({
     area: ground,
     obstacles: [mascot, galleryButton],
     flowerSize,
     flowerCount,
-  })
+  });
+  // Sorted from the top down, so that nearer flowers overlap further ones.
+  const flowers = flowerRects
     .map((rect, index) => ({ rect, index }))
     .sort((first, second) => first.rect.top - second.rect.top);
 
   return (
     <Overlay>
       {flowers.map(({ rect, index }) => (
-        <ScaleIn key={index} rect={rect} index={index} transformOrigin="bottom">
+        <ScaleIn
+          key={index}
+          rect={rect}
+          staggerIndex={index}
+          transformOrigin="bottom"
+        >
           <Flower index={index} size={flowerSize} />
         </ScaleIn>
       ))}

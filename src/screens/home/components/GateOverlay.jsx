@@ -22,11 +22,15 @@ const FADE_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 const RING_SIZE = 168;
+const MAX_RING_HEIGHT_RATIO = 0.42;
 
 const GateOverlay = ({ isHolding, holdProgress }) => {
   const { t } = useTranslation();
   const { content, scale, spacing } = useViewport();
-  const ringSize = Math.min(RING_SIZE * scale, content.height * 0.42);
+  const ringSize = Math.min(
+    RING_SIZE * scale,
+    content.height * MAX_RING_HEIGHT_RATIO,
+  );
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: isHolding ? 1 : withTiming(0, FADE_TIMING),
   }));

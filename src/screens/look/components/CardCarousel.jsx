@@ -13,6 +13,8 @@ import NumberCard from './NumberCard';
 
 const SLIDE_ANIMATION = { type: 'timing', duration: 300 };
 const CARD_PITCH_RATIO = 1.06;
+// A card fades out between these distances from the centre, in cards.
+const FADE_RANGE = [0.6, 1];
 // The margin keeps a drifting tap from also starting a swipe.
 const SWIPE_THRESHOLD = MAX_PRESS_DRIFT + 4;
 // A release snaps to the card nearest to where this many seconds would carry it.
@@ -40,7 +42,7 @@ const CardCarousel = ({
     offset => {
       'worklet';
       return {
-        opacity: interpolate(Math.abs(offset), [0.6, 1], [1, 0], 'clamp'),
+        opacity: interpolate(Math.abs(offset), FADE_RANGE, [1, 0], 'clamp'),
         transform: [{ translateX: offset * width * CARD_PITCH_RATIO }],
       };
     },

@@ -7,11 +7,17 @@ import TapFrame from '../../../components/TapFrame';
 import { COLORS } from '../../../constants/tokens';
 import { createSquareAt } from '../../../domain/rect';
 
+const BADGE_BASE_SIZE = 16;
+// Shares of the object's size.
+const BADGE_SIZE_RATIO = 0.18;
+const BADGE_CENTER = { x: 0.82, y: 0.18 };
+
 /** `ordinal` is the number that the object was counted as, or 0 before that. */
 const CountableObject = ({ rect, pictureName, label, ordinal, onPress }) => {
   const size = rect.width;
   const isCounted = ordinal > 0;
-  const badgeSize = 16 + size * 0.18;
+  const badgeSize = BADGE_BASE_SIZE + size * BADGE_SIZE_RATIO;
+  const badgeCenter = { x: size * BADGE_CENTER.x, y: size * BADGE_CENTER.y };
   const discClasses = isCounted
     ? 'border-green-base bg-green-tint'
     : 'border-neutral-tint bg-neutral-tint';
@@ -31,9 +37,7 @@ const CountableObject = ({ rect, pictureName, label, ordinal, onPress }) => {
         <Picture name={pictureName} size={size * 0.68} />
       </Bounce>
       {isCounted && (
-        <ScaleIn
-          rect={createSquareAt({ x: size * 0.82, y: size * 0.18 }, badgeSize)}
-        >
+        <ScaleIn rect={createSquareAt(badgeCenter, badgeSize)}>
           <View className="h-full w-full items-center justify-center rounded-full bg-green-edge">
             <DisplayText size={badgeSize * 0.56} color={COLORS.white}>
               {ordinal}

@@ -18,7 +18,8 @@ const LetterCard = ({ card: { item, cue }, rect, onRestart }) => {
   const lowerId = item.id.toLowerCase();
   const capHeight = fitCapHeight([item.id, lowerId], glyphs);
   const disc = fitSquare(picture);
-  const getTrigger = part => cue?.part === part && cue;
+  // The trigger is the cue itself, so that two cues of one part bounce twice.
+  const getTrigger = part => (cue?.part === part ? cue : null);
 
   return (
     <>

@@ -5,7 +5,7 @@ import TapFrame from '../../../components/TapFrame';
 import WordLabel from '../../../components/WordLabel';
 import { COLORS } from '../../../constants/tokens';
 import { fitCapHeight } from '../../../domain/glyphGeometry';
-import { getObjectFrames } from '../../../domain/objectGrid';
+import { getObjectRects } from '../../../domain/objectGrid';
 import { getCardParts } from '../lookLayout';
 import CountableObject from './CountableObject';
 
@@ -33,7 +33,7 @@ const NumberCard = ({
           />
         </Bounce>
       </TapFrame>
-      {getObjectFrames(picture, item.count).map((objectRect, index) => (
+      {getObjectRects(picture, item.count).map((objectRect, index) => (
         <CountableObject
           key={index}
           rect={objectRect}

@@ -12,6 +12,7 @@ import { useChoiceDrag } from '../useChoiceDrag';
 
 const SLOT_PALETTES = [COLORS.pink, COLORS.blue, COLORS.purple];
 const CAP_HEIGHT_RATIO = 0.48;
+// Must equal the inset in the halo's class.
 const HALO_WIDTH = 5;
 
 /** A draggable tile. A screen reader's activation drops it on the target. */
@@ -38,7 +39,7 @@ const Choice = ({
   return (
     <GestureDetector gesture={gesture}>
       <AnimatedFrame rect={slot} style={dragStyle} {...accessibilityProps}>
-        <ScaleIn index={slotIndex}>
+        <ScaleIn staggerIndex={slotIndex}>
           <Pulse isActive={isHighlighted}>
             {isHighlighted && (
               <View

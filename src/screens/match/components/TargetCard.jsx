@@ -26,7 +26,7 @@ const HOVER_TIMING = { duration: 120 };
 /** The drop area. `isHovered` is a shared value, so a drag re-renders nothing. */
 const TargetCard = ({
   item,
-  layout: { card, subject, socket, choiceRadius },
+  layout: { card, pictureArea, answerSlot, choiceRadius },
   isHovered,
   onPress,
 }) => {
@@ -36,11 +36,11 @@ const TargetCard = ({
     useServices().settings,
     settings => !settings.voiceOn,
   );
-  const [picture, word] = splitRows(getLocalRect(subject), [
+  const [picture, word] = splitRows(getLocalRect(pictureArea), [
     FLEX,
-    isWordShown ? subject.height * WORD_RATIO : 0,
+    isWordShown ? pictureArea.height * WORD_RATIO : 0,
   ]);
-  const glowStyle = useAnimatedStyle(() => ({
+  const hoverStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isHovered.get() ? 1 : 0, HOVER_TIMING),
   }));
 
@@ -52,18 +52,18 @@ const TargetCard = ({
       onPress={onPress}
     >
       <Card rect={getLocalRect(card)} />
-      <AnimatedFrame style={glowStyle}>
+      <AnimatedFrame style={hoverStyle}>
         <View
           className="h-full w-full border-[6px] border-amber-base bg-amber-tint/50"
           style={{ borderRadius: RADII.card * scale }}
         />
       </AnimatedFrame>
-      <ScaleIn key={item.id} rect={getRelativeRect(subject, card)}>
+      <ScaleIn key={item.id} rect={getRelativeRect(pictureArea, card)}>
         <ItemPicture item={item} rect={picture} />
         {isWordShown && <WordLabel item={item} rect={word} />}
       </ScaleIn>
       <Frame
-        rect={getRelativeRect(socket, card)}
+        rect={getRelativeRect(answerSlot, card)}
         className="border-4 border-dashed border-amber-base bg-amber-tint"
         style={{ borderRadius: choiceRadius }}
       />

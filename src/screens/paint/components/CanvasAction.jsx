@@ -11,14 +11,17 @@ import { useObservable } from '../../../hooks/useObservable';
 import Swatch from './Swatch';
 
 /** The palette's last cell: Clear, Undo after a clear, or Gallery after a save. */
-const CanvasAction = ({ rect, draft, isSaved, onClear, onUndo }) => {
+const CanvasAction = ({ rect, draftState, isSaved, onClear, onUndo }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canUndo = useObservable(
-    draft,
+    draftState,
     snapshot => snapshot.clearedDraft !== null,
   );
-  const isEmpty = useObservable(draft, snapshot => snapshot.pointCount === 0);
+  const isEmpty = useObservable(
+    draftState,
+    snapshot => snapshot.pointCount === 0,
+  );
   const size = getShortSide(rect);
 
   if (isSaved) {

@@ -9,7 +9,7 @@ import FinishedPaint from './FinishedPaint';
 import LivePaint from './LivePaint';
 
 /** `ref` receives the opaque square view that is captured as the thumbnail. */
-const PaintCanvas = ({ ref, item, rect, draft, onPointerEvent }) => {
+const PaintCanvas = ({ ref, item, rect, draftState, onPointerEvent }) => {
   const { t } = useTranslation();
   const box = fitGlyphBox(item.id, getLocalRect(rect));
 
@@ -22,8 +22,8 @@ const PaintCanvas = ({ ref, item, rect, draft, onPointerEvent }) => {
         collapsable={false}
         testID="paint-box"
       >
-        <FinishedPaint itemId={item.id} draft={draft} />
-        <LivePaint itemId={item.id} draft={draft} />
+        <FinishedPaint itemId={item.id} draftState={draftState} />
+        <LivePaint itemId={item.id} draftState={draftState} />
         <GlyphOutline itemId={item.id} />
       </Frame>
       <PointerSurface

@@ -9,27 +9,28 @@ import { fitGlyphBox } from '../../../domain/glyphGeometry';
 import { getCenter, getLocalRect } from '../../../domain/rect';
 import { useTimeline } from '../../../hooks/useTimeline';
 
-const DANCE_CYCLE_COUNT = 4;
-const DANCE_ANGLE = 6;
+const WIGGLE_CYCLE_COUNT = 4;
+const WIGGLE_ANGLE = 6;
 // The share of the celebration after which the painting leaves.
-const DEPARTS_AT = 0.8;
+const FLIGHT_START = 0.8;
 
-/** A copy of the canvas that dances, then shrinks into the Gallery button. */
+/** A copy of the canvas that wiggles, then shrinks into the Gallery button. */
 const SavedPainting = ({ item, strokes, layout: { card, actionCell } }) => {
   const progress = useTimeline(CELEBRATION_DURATION);
   const localCard = getLocalRect(card);
   const start = getCenter(card);
   const end = getCenter(actionCell);
 
-  const danceStyle = useAnimatedStyle(() => {
+  const wiggleStyle = useAnimatedStyle(() => {
     const angle =
-      DANCE_ANGLE * Math.sin(2 * Math.PI * DANCE_CYCLE_COUNT * progress.get());
+      WIGGLE_ANGLE *
+      Math.sin(2 * Math.PI * WIGGLE_CYCLE_COUNT * progress.get());
     return { transform: [{ rotate: `${angle}deg` }] };
   });
   const flightStyle = useAnimatedStyle(() => {
     const flight = interpolate(
       progress.get(),
-      [DEPARTS_AT, 1],
+      [FLIGHT_START, 1],
       [0, 1],
       'clamp',
     );
@@ -52,7 +53,7 @@ const SavedPainting = ({ item, strokes, layout: { card, actionCell } }) => {
             box={fitGlyphBox(item.id, localCard)}
             isRevealed
           >
-            <AnimatedFrame style={danceStyle}>
+            <AnimatedFrame style={wiggleStyle}>
               <Painting itemId={item.id} strokes={strokes} />
             </AnimatedFrame>
           </PictureReveal>

@@ -5,6 +5,7 @@ import { COLORS } from '../../../constants/tokens';
 import { getShortSide } from '../../../domain/rect';
 
 const TINT_ALPHA = '22';
+const UNCHECKED_SCALE = 0.9;
 
 /** A round cell of the palette, in a tint of `color` and ringed when checked. */
 const Swatch = ({
@@ -14,7 +15,7 @@ const Swatch = ({
   ...tapOptions
 }) => {
   const { isChecked } = tapOptions;
-  const size = getShortSide(rect) * (isChecked ? 1 : 0.9);
+  const size = getShortSide(rect) * (isChecked ? 1 : UNCHECKED_SCALE);
   const discStyle = {
     width: size,
     height: size,

@@ -11,6 +11,7 @@ import { COLORS, TILE_RADIUS_RATIO } from '../../../constants/tokens';
 import { fitCapHeight } from '../../../domain/glyphGeometry';
 import { createSquareAt } from '../../../domain/rect';
 
+// Green repeats to make seven, so that colours do not line up in 3 or 6 columns.
 const GLYPH_PALETTES = [
   COLORS.red,
   COLORS.orange,
@@ -20,6 +21,13 @@ const GLYPH_PALETTES = [
   COLORS.pink,
   COLORS.green,
 ];
+
+// Shares of the tile's size.
+const CAP_HEIGHT_RATIO = 0.5;
+const PAIR_CAP_HEIGHT_RATIO = 0.34;
+const MAX_GLYPHS_WIDTH_RATIO = 0.86;
+const BADGE_SIZE_RATIO = 0.32;
+const BADGE_CENTER = { x: 0.88, y: 0.12 };
 
 /** `ringColor` marks the tile to play next, and is null on the others. */
 const ItemTile = ({
@@ -35,17 +43,22 @@ const ItemTile = ({
   const size = rect.width;
   const name = glyphIds.join('');
   const isPair = glyphIds.length > 1;
-  const preferredCapHeight = size * (isPair ? 0.34 : 0.5);
+  const preferredCapHeight =
+    size * (isPair ? PAIR_CAP_HEIGHT_RATIO : CAP_HEIGHT_RATIO);
   const capHeight = Math.min(
     preferredCapHeight,
-    fitCapHeight(glyphIds, { width: size * 0.86, height: size }),
+    fitCapHeight(glyphIds, {
+      width: size * MAX_GLYPHS_WIDTH_RATIO,
+      height: size,
+    }),
   );
   const color = GLYPH_PALETTES[index % GLYPH_PALETTES.length].base;
   const borderRadius = size * TILE_RADIUS_RATIO;
-  const badgeSize = size * 0.32;
+  const badgeSize = size * BADGE_SIZE_RATIO;
+  const badgeCenter = { x: size * BADGE_CENTER.x, y: size * BADGE_CENTER.y };
 
   return (
-    <ScaleIn rect={rect} index={staggerIndex}>
+    <ScaleIn rect={rect} staggerIndex={staggerIndex}>
       <RaisedButton
         style={StyleSheet.absoluteFill}
         borderRadius={borderRadius}
@@ -72,7 +85,7 @@ const ItemTile = ({
         </View>
         {isStarred && (
           <Frame
-            rect={createSquareAt({ x: size * 0.88, y: size * 0.12 }, badgeSize)}
+            rect={createSquareAt(badgeCenter, badgeSize)}
             className="items-center justify-center rounded-full border-[3px] border-white bg-amber-base"
           >
             <FontAwesomeIcon

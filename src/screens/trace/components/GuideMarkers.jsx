@@ -8,6 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import Frame from '../../../components/Frame';
+import { INFINITE_REPETITIONS } from '../../../constants/motion';
 import { COLORS } from '../../../constants/tokens';
 import {
   getFirstArrowIndex,
@@ -29,7 +30,7 @@ const GuideMarkers = ({ samples, traceState, boxSize }) => {
   const wavePhase = useSharedValue(0);
 
   useEffect(() => {
-    wavePhase.set(withRepeat(withTiming(1, WAVE_TIMING), -1));
+    wavePhase.set(withRepeat(withTiming(1, WAVE_TIMING), INFINITE_REPETITIONS));
   }, [wavePhase]);
 
   return (
