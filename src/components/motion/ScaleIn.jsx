@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useAnimatedStyle,
   useSharedValue,
@@ -17,16 +17,16 @@ const ScaleIn = ({
   transformOrigin = 'center',
   children,
 }) => {
+  // Fixed at mount, so that a recycled list cell does not animate again.
+  const [delay] = useState(staggerIndex * STAGGER_INTERVAL);
   const scale = useSharedValue(0);
   const style = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
 
   useEffect(() => {
-    scale.set(
-      withDelay(staggerIndex * STAGGER_INTERVAL, withSpring(1, SPRING)),
-    );
-  }, [staggerIndex, scale]);
+    scale.set(withDelay(delay, withSpring(1, SPRING)));
+  }, [delay, scale]);
 
   return (
     <AnimatedFrame rect={rect} style={[{ transformOrigin }, style]}>
