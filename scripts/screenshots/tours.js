@@ -53,6 +53,8 @@ export const TOURS = {
   async look(app, captureScreen) {
     await app.launchApp('twelve-stars');
     await app.openItem('Look & Listen', 'Ww');
+    await app.findByTestId('celebration').waitFor();
+    await app.findByTestId('celebration').waitFor({ state: 'detached' });
     await captureScreen('letter');
     await app.launchApp('twelve-stars');
     await app.openItem('Look & Listen', '1');

@@ -12,7 +12,7 @@ import { getCardLayout, getScrollGridLayout } from '../../domain/viewport';
 
 export const PAINTING_RADIUS_RATIO = 0.17;
 
-const PREFERRED_CELL_SIZE = 180;
+const PREFERRED_CELL_SIZE = 170;
 const EASEL_ASPECT_RATIO = 2 / 3;
 const MAX_EASEL_WIDTH_RATIO = 0.8;
 // Shares of the easel's width.
