@@ -16,7 +16,11 @@ const createProject = platform => ({
 });
 
 module.exports = {
-  projects: [createProject('android'), createProject('ios')],
+  projects: [
+    createProject('android'),
+    // iOS has no system Back.
+    { ...createProject('ios'), testPathIgnorePatterns: ['androidSystemBack'] },
+  ],
   // The first render transforms React Native, which is slow on a cold cache.
   testTimeout: 180_000,
 };

@@ -78,7 +78,8 @@ export const TOURS = {
     await captureScreen('mid-stroke');
     await app.traceStroke('A', 1);
     await app.traceStroke('A', 2);
-    await captureScreen('complete', MID_CELEBRATION_DELAY);
+    await captureScreen('celebration', MID_CELEBRATION_DELAY);
+    await captureScreen('complete');
   },
 
   async glyph(app, captureScreen) {
