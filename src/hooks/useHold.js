@@ -10,7 +10,9 @@ import {
 import { getAccessibilityProps } from '../components/accessibilityProps';
 import { HOLD_TEXT_FADE_DURATION } from '../constants/motion';
 import { useServices } from '../context/ServicesContext';
+import { createObservable } from '../services/observable';
 import { useInterruption } from './useInterruption';
+import { useObservable } from './useObservable';
 import { useTimeout } from './useTimeout';
 
 const HOLD_DURATION = 3000;
@@ -31,25 +33,27 @@ const FILL_TIMING = {
 export function useHold({ label, isDisabled = false, onComplete }) {
   const { t } = useTranslation();
   const { touchMonitor } = useServices();
-  // 'touch', 'screenReader', or null when idle.
-  const [inputSource, setInputSource] = useState(null);
+  // 'touch', 'screenReader', or null when idle. An observable, so that a
+  // cancelled hold cannot complete before the next render.
+  const [inputState] = useState(() => createObservable(null));
+  const inputSource = useObservable(inputState);
   const [isInstructionVisible, setIsInstructionVisible] = useState(false);
   const holdProgress = useSharedValue(0);
   const isHolding = inputSource !== null;
 
   const startHold = source => {
-    setInputSource(source);
+    inputState.setSnapshot(source);
     setIsInstructionVisible(true);
     holdProgress.set(withTiming(1, FILL_TIMING));
   };
 
   const resetHold = () => {
-    setInputSource(null);
+    inputState.setSnapshot(null);
     holdProgress.set(0);
   };
 
   const completeHold = () => {
-    if (isHolding) {
+    if (inputState.getSnapshot() !== null) {
       resetHold();
       setIsInstructionVisible(false);
       onComplete();

@@ -23,10 +23,14 @@ for (const [name, interruptApp] of Object.entries(INTERRUPTIONS)) {
     await app.findByTestId('gate-scrim').waitFor();
 
     await interruptApp(app);
-    await app.flushLayout();
+    await expect
+      .poll(async () => {
+        await app.flushLayout();
+        return app.findByTestId('gate-scrim').isHidden();
+      })
+      .toBe(true);
     await page.clock.fastForward(HOLD_DURATION);
 
-    await expect(app.findByTestId('gate-scrim')).toBeHidden();
     await app.waitForRender();
     await expect(app.findByLabel('Look & Listen')).toBeVisible();
   });
