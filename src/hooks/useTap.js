@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { getAccessibilityProps } from '../components/accessibilityProps';
@@ -29,19 +29,30 @@ export function useTap({
 }) {
   const { audio, touchMonitor } = useServices();
   const acceptTap = useTapGuard();
-  // By touch id, for each finger that is still within MAX_PRESS_DRIFT.
+  // By touch id, which the OS reuses. The value is null for a finger that landed
+  // on the disabled control or has drifted beyond MAX_PRESS_DRIFT.
   const [landingPoints] = useState(() => new Map());
   const pressProgress = useSharedValue(0);
 
+  // Gesture Handler applies a render's callbacks and `enabled` asynchronously,
+  // so a tap could reach the control's previous state. A ref has no such delay.
+  const latestOptions = useRef(null);
+  useLayoutEffect(() => {
+    latestOptions.current = { isDisabled, onPress };
+  });
+  const isEnabled = () => !latestOptions.current.isDisabled;
+
   const handleTouchDown = () => {
-    pressProgress.set(1);
-    touchMonitor.reportGesture();
-    audio.playEffect(EFFECT_CLIPS.buttonPress);
+    if (isEnabled()) {
+      pressProgress.set(1);
+      touchMonitor.reportGesture();
+      audio.playEffect(EFFECT_CLIPS.buttonPress);
+    }
   };
 
   const handleActivation = () => {
-    if (!isDisabled && acceptTap()) {
-      onPress();
+    if (isEnabled() && acceptTap()) {
+      latestOptions.current.onPress();
       // The OS can leave music paused after a call or unplugged headphones.
       audio.updateMusic();
     }
@@ -49,7 +60,7 @@ export function useTap({
 
   const addFingers = ({ changedTouches }) => {
     for (const touch of changedTouches) {
-      landingPoints.set(touch.id, getScreenPoint(touch));
+      landingPoints.set(touch.id, isEnabled() ? getScreenPoint(touch) : null);
     }
   };
 
@@ -60,13 +71,13 @@ export function useTap({
         landingPoint &&
         getDistance(landingPoint, getScreenPoint(touch)) > MAX_PRESS_DRIFT
       ) {
-        landingPoints.delete(touch.id);
+        landingPoints.set(touch.id, null);
       }
     }
   };
 
   const liftFingers = ({ changedTouches }) => {
-    if (changedTouches.some(touch => landingPoints.has(touch.id))) {
+    if (changedTouches.some(touch => landingPoints.get(touch.id))) {
       handleActivation();
     }
   };
@@ -75,7 +86,6 @@ export function useTap({
   // control prevents Tap's own activation.
   const gesture = Gesture.Tap()
     .runOnJS(true)
-    .enabled(!isDisabled)
     .maxDuration(MAX_PRESS_DURATION)
     .shouldCancelWhenOutside(false)
     .onBegin(handleTouchDown)

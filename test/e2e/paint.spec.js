@@ -119,6 +119,21 @@ test.describe('saving', () => {
     expect(getPaintedBandCenters(samples)).toEqual([0.3]);
   });
 
+  test('the tick accepts a tap in the frame that enables it', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.install();
+    await openCanvas(app);
+    await app.pauseClock();
+
+    await app.paintLine(0.3);
+    await app.tapControl('Done');
+    await page.clock.resume();
+
+    await expect(app.findByLabel('Gallery')).toBeVisible();
+  });
+
   test('double-tapping the tick saves one painting', async ({ app }) => {
     await openCanvas(app);
     await app.paintLine(0.3);

@@ -8,6 +8,7 @@ import {
   savePainting,
 } from '../helpers/activityActions';
 import { launchApp, rotateToLandscape } from '../helpers/appLifecycle';
+import { liftFingers, pressControl } from '../helpers/fingers';
 import {
   getPaintColors,
   getPaintPaths,
@@ -116,6 +117,23 @@ describe('the tick', () => {
     await paintInsideGlyph('A');
 
     expect(screen.getByLabelText('Done')).toBeDisabled();
+  });
+
+  test('makes no sound while dimmed', async () => {
+    const earlierClips = audio.effects.getPlayedClips();
+
+    await tapControl('Done');
+
+    expect(audio.effects.getPlayedClips()).toEqual(earlierClips);
+  });
+
+  test('ignores a finger that landed while it was dimmed', async () => {
+    const thumb = await pressControl('Done');
+    await paintInsideGlyph('A');
+
+    await liftFingers(thumb);
+
+    expect(loadUserData(device).paintings).toEqual([]);
   });
 });
 
