@@ -48,8 +48,11 @@ export function useHold({ label, isDisabled = false, onComplete }) {
   };
 
   const resetHold = () => {
-    inputState.setSnapshot(null);
-    holdProgress.set(0);
+    // Every move of a stroke calls this for the Gate, which stays mounted.
+    if (inputState.getSnapshot() !== null) {
+      inputState.setSnapshot(null);
+      holdProgress.set(0);
+    }
   };
 
   const completeHold = () => {
