@@ -10,6 +10,8 @@ export const MAX_PAINTING_COUNT = 100;
 export const CASE_MODES = Object.keys(KINDS_BY_CASE_MODE);
 
 const COORDINATES_PER_POINT = 2;
+// Far above a drawn stroke's length, and far below the limit on call arguments.
+const MAX_STROKE_COORDINATE_COUNT = 10_000;
 
 const ItemIdSchema = v.picklist(ITEMS.map(item => item.id));
 const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
@@ -58,17 +60,17 @@ export const PaintingEntrySchema = v.object({
   thumbnailFileName: v.fallback(v.nullable(v.string()), null),
 });
 
-function isCoordinate(value) {
-  return Number.isInteger(value) && value >= 0 && value <= BOX_UNITS;
-}
-
-// v.array allocates a result per element, and a painting has up to 200,000.
+// A painting has up to 200,000 coordinates. Without a JIT, built-in functions
+// check them three times as fast as a callback, and v.array is slower still.
 function isCoordinateArray(value) {
   return (
     Array.isArray(value) &&
     value.length > 0 &&
+    value.length <= MAX_STROKE_COORDINATE_COUNT &&
     value.length % COORDINATES_PER_POINT === 0 &&
-    value.every(isCoordinate)
+    value.every(Number.isInteger) &&
+    Math.min(...value) >= 0 &&
+    Math.max(...value) <= BOX_UNITS
   );
 }
 

@@ -106,3 +106,11 @@ test.each([
 
   expect(loadUserData(device)).toEqual({ ...FIXTURE_DATA, ...STROKES_RESET });
 });
+
+test("a stroke of a million coordinates invalidates only its painting's strokes", () => {
+  const points = Array(1_000_000).fill(1);
+  const strokes = [{ ...FIRST_PAINTING.strokes[0], points }];
+  device.paintingStore.set(STROKES_KEY, JSON.stringify(strokes));
+
+  expect(loadUserData(device)).toEqual({ ...FIXTURE_DATA, ...STROKES_RESET });
+});
