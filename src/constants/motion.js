@@ -5,7 +5,13 @@ export const HINT_DURATION = 4000;
 /** How long the instruction for a hold stays readable after a release. */
 export const HOLD_TEXT_FADE_DURATION = 1600;
 
-export const SPRING = { damping: 13, stiffness: 220, mass: 0.8 };
+export const SPRING = {
+  damping: 13,
+  stiffness: 220,
+  mass: 0.8,
+  // Ends within 0.5% of the distance. The default adds 0.5 s of invisible frames.
+  energyThreshold: 0.005 ** 2,
+};
 
 /** The repetition count with which withRepeat never ends. */
 export const INFINITE_REPETITIONS = -1;

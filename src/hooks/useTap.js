@@ -82,6 +82,10 @@ export function useTap({
     }
   };
 
+  // A cancelled press does not spring, so that it adds no work to a scroll.
+  const releaseControl = (event, isCompleted) =>
+    pressProgress.set(isCompleted ? withSpring(0, SPRING) : 0);
+
   // Each finger is judged by itself, because on iOS a second finger on the same
   // control prevents Tap's own activation.
   const gesture = Gesture.Tap()
@@ -92,7 +96,7 @@ export function useTap({
     .onTouchesDown(addFingers)
     .onTouchesMove(removeDriftedFingers)
     .onTouchesUp(liftFingers)
-    .onFinalize(() => pressProgress.set(withSpring(0, SPRING)));
+    .onFinalize(releaseControl);
 
   const accessibilityProps = {
     ...getAccessibilityProps({
