@@ -1,15 +1,12 @@
-import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
-import { FontAwesomeIcon } from '@fortawesome/react-native-fontawesome';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Frame from '../../../components/Frame';
 import Glyph from '../../../components/Glyph';
 import ScaleIn from '../../../components/motion/ScaleIn';
 import RaisedButton from '../../../components/RaisedButton';
 import { COLORS, TILE_RADIUS_RATIO } from '../../../constants/tokens';
 import { fitCapHeight } from '../../../domain/glyphGeometry';
-import { createSquareAt } from '../../../domain/rect';
+import StarBadge from './StarBadge';
 
 // Green repeats to make seven, so that colours do not line up in 3 or 6 columns.
 const GLYPH_PALETTES = [
@@ -26,8 +23,6 @@ const GLYPH_PALETTES = [
 const CAP_HEIGHT_RATIO = 0.5;
 const PAIR_CAP_HEIGHT_RATIO = 0.34;
 const MAX_GLYPHS_WIDTH_RATIO = 0.86;
-const BADGE_SIZE_RATIO = 0.32;
-const BADGE_CENTER = { x: 0.88, y: 0.12 };
 
 /** `ringColor` marks the tile to play next, and is null on the others. */
 const ItemTile = ({
@@ -54,8 +49,6 @@ const ItemTile = ({
   );
   const color = GLYPH_PALETTES[index % GLYPH_PALETTES.length].base;
   const borderRadius = size * TILE_RADIUS_RATIO;
-  const badgeSize = size * BADGE_SIZE_RATIO;
-  const badgeCenter = { x: size * BADGE_CENTER.x, y: size * BADGE_CENTER.y };
 
   return (
     <ScaleIn rect={rect} staggerIndex={staggerIndex}>
@@ -83,18 +76,7 @@ const ItemTile = ({
             />
           ))}
         </View>
-        {isStarred && (
-          <Frame
-            rect={createSquareAt(badgeCenter, badgeSize)}
-            className="items-center justify-center rounded-full border-[3px] border-white bg-amber-base"
-          >
-            <FontAwesomeIcon
-              icon={faStar}
-              size={badgeSize * 0.56}
-              color={COLORS.white}
-            />
-          </Frame>
-        )}
+        {isStarred && <StarBadge tileSize={size} />}
       </RaisedButton>
     </ScaleIn>
   );
