@@ -12,6 +12,8 @@ export const ERASER = 'eraser';
 
 const CRAYON_WIDTH = 100;
 const ERASER_WIDTH = 140;
+// A child's tap slides, so a stroke that stays this near its start is a tap.
+const MIN_DRAG_DISTANCE = CRAYON_WIDTH;
 // A move redraws the whole live stroke, so a long drag becomes several strokes.
 const MAX_STROKE_POINT_COUNT = 200;
 const MAX_POINT_COUNT = 100_000;
@@ -99,7 +101,8 @@ function paintSegment(draft, start, end, { tool, itemId }) {
   const needsHitTest =
     tool !== ERASER && (!draft.hasPaint || draft.clearedDraft);
   if (needsHitTest && isTouchingGlyph(points, stroke.width, itemId)) {
-    const isDrag = points.length > 1;
+    const [x, y] = nextDraft.liveStroke.points;
+    const isDrag = getDistance({ x, y }, points.at(-1)) >= MIN_DRAG_DISTANCE;
     return {
       ...nextDraft,
       hasPaint: true,

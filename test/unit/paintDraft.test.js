@@ -150,6 +150,20 @@ describe('after a clear', () => {
     expect(getColors(undoClear(draft))).toContain(CRAYON_COLORS.red);
   });
 
+  test.each([
+    [99, true],
+    [100, false],
+  ])('after a slide of %i units, undo is available: %s', (length, expected) => {
+    const [start] = FIRST_LIMB;
+    const end = { x: start.x, y: start.y + length / 1000 };
+
+    const draft = paintPoints(clearedDraft, [start, end], 'blue');
+
+    expect(getColors(undoClear(draft)).includes(CRAYON_COLORS.red)).toBe(
+      expected,
+    );
+  });
+
   test('undo ends with a drag of a crayon inside the letter', () => {
     const draft = paintPoints(clearedDraft, FIRST_LIMB, 'blue');
 
