@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
+  drawStroke,
+  getStrokePoints,
   moveOnCanvas,
   paintInsideGlyph,
   pressCanvas,
@@ -86,6 +88,19 @@ test('a second moving finger draws nothing and joins no line', async () => {
   await moveOnCanvas(firstFinger, { x: 0.7, y: 0.6 });
 
   expect(getPaintPaths()).toEqual(['M300 600 500 600 700 600']);
+});
+
+test('Replay tapped together with the last stroke shows the finished letter', async () => {
+  await openItem('Trace', 'i');
+  await drawStroke(getStrokePoints('i', 0));
+  const [dot] = getStrokePoints('i', 1);
+
+  await liftFingers(
+    await pressControl('Show me again'),
+    await pressCanvas(dot),
+  );
+
+  expect(countElements('finished-stroke')).toBe(2);
 });
 
 describe('a second finger during a hold', () => {

@@ -12,11 +12,12 @@ import { useIdleHint } from '../../hooks/useIdleHint';
 import { useObservable } from '../../hooks/useObservable';
 import { createObservable } from '../../services/observable';
 
+// Both are true if Replay is tapped as the last stroke finishes.
 function getPhase({ isDemoRunning, isComplete }) {
-  if (isDemoRunning) {
-    return 'demo';
+  if (isComplete) {
+    return 'complete';
   }
-  return isComplete ? 'complete' : 'trace';
+  return isDemoRunning ? 'demo' : 'trace';
 }
 
 /**
@@ -41,7 +42,7 @@ export function useTraceActivity(item) {
   const { isHintVisible } = useIdleHint({
     clipName:
       phase === 'complete' ? PROMPT_CLIPS.tapArrow : PROMPT_CLIPS.followArrows,
-    isEnabled: !isDemoRunning && !celebration,
+    isEnabled: phase !== 'demo' && !celebration,
   });
 
   useEffect(() => {
