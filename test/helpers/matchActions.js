@@ -7,7 +7,7 @@ import {
   getLabels,
   getRect,
 } from './screenQueries';
-import { advanceTime, sampleFrames } from './system';
+import { advanceTime, FRAME_INTERVAL, sampleFrames } from './system';
 
 /** Long enough for a released choice's wiggle and spring to end, in ms. */
 export const CHOICE_MOTION_DURATION = 2000;
@@ -41,8 +41,10 @@ export function getChoiceCenter(itemId) {
 
 /** Drags a choice's centre to a screen point. Resolves to the pressed finger. */
 export async function dragChoice(itemId, point = getCenter(getTargetRect())) {
-  const center = getSlotCenter(itemId);
   const finger = await pressControl(`Choice ${itemId}`);
+  // The next frame draws the choice where the finger has stopped it.
+  await advanceTime(FRAME_INTERVAL);
+  const center = getChoiceCenter(itemId);
   await moveFinger(finger, { x: point.x - center.x, y: point.y - center.y });
   return finger;
 }

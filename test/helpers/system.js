@@ -7,9 +7,9 @@ import { getPickerLayout } from '../../src/screens/picker/pickerLayout';
 const APP_STATE_EVENT = 'appStateChange';
 // Promises settle and React renders only between clock steps.
 const CLOCK_STEP = 50;
-const FRAME_INTERVAL = 100;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
+export const FRAME_INTERVAL = 100;
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const PICKER_GRID = getPickerLayout(
   createViewport(PHONE_SIZE, NO_INSETS),

@@ -3,7 +3,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { CLIP_DURATION } from '../fakes/fakeAudioPlayer';
 import { NEXT_ROUND_DELAY } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
-import { liftFingers, pressControl } from '../helpers/fingers';
+import { liftFingers, moveFinger, pressControl } from '../helpers/fingers';
 import {
   CHOICE_MOTION_DURATION,
   dropChoice,
@@ -151,6 +151,18 @@ describe('a wrong drop', () => {
     await dropChoice('B');
 
     expect(await findPulsingChoiceIds()).toEqual(['A']);
+  });
+
+  test('can be dragged on from where it wiggles', async () => {
+    await openMatch();
+    await dropChoice('B');
+    await advanceTime(100);
+    const { x, y } = getChoiceCenter('B');
+
+    await moveFinger(await pressControl('Choice B'), { x: 30, y: 0 });
+    await advanceTime(CHOICE_MOTION_DURATION);
+
+    expect(getChoiceCenter('B')).toEqual(matchPoint({ x: x + 30, y }));
   });
 
   test('is not counted for a release outside the target', async () => {

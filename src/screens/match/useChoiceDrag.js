@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
+  cancelAnimation,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -37,6 +38,8 @@ export function useChoiceDrag({
   const { foregroundState, touchMonitor } = useServices();
   const isInForeground = useObservable(foregroundState);
   const offset = useSharedValue(ZERO_OFFSET);
+  // Not zero when a choice is picked up on its way back to the slot.
+  const pickUpOffset = useSharedValue(ZERO_OFFSET);
   const isHeld = useSharedValue(false);
   const lift = useSharedValue(0);
   const wiggleAngle = useSharedValue(0);
@@ -45,12 +48,16 @@ export function useChoiceDrag({
   const answerOffsetY = answerSlot.top - slot.top;
   const isPlaced = isAnswer && isSolved;
 
-  const isOverTarget = ({ translationX, translationY }) => {
+  const getDragOffset = ({ translationX, translationY }) => {
     'worklet';
-    return containsPoint(card, {
-      x: slotCenter.x + translationX,
-      y: slotCenter.y + translationY,
-    });
+    const { x, y } = pickUpOffset.get();
+    return { x: x + translationX, y: y + translationY };
+  };
+
+  const isOverTarget = event => {
+    'worklet';
+    const { x, y } = getDragOffset(event);
+    return containsPoint(card, { x: slotCenter.x + x, y: slotCenter.y + y });
   };
 
   const releaseChoice = () => {
@@ -95,6 +102,8 @@ export function useChoiceDrag({
     .enabled(!isSolved)
     .minDistance(0)
     .onBegin(() => {
+      cancelAnimation(offset);
+      pickUpOffset.set(offset.get());
       isHeld.set(true);
       isAnyChoiceHeld.set(true);
       lift.set(withSpring(1, SPRING));
@@ -102,7 +111,7 @@ export function useChoiceDrag({
     })
     .onUpdate(event => {
       if (isHeld.get()) {
-        offset.set({ x: event.translationX, y: event.translationY });
+        offset.set(getDragOffset(event));
         isTargetHovered.set(isOverTarget(event));
       }
     })
