@@ -9,7 +9,11 @@ import {
   waitForHint,
 } from '../helpers/activityActions';
 import { launchApp } from '../helpers/appLifecycle';
-import { getSlotCenter, getTargetRect } from '../helpers/matchActions';
+import {
+  dropChoice,
+  getSlotCenter,
+  getTargetRect,
+} from '../helpers/matchActions';
 import { PLAYTHROUGHS } from '../helpers/playthroughs';
 import {
   getControlCenter,
@@ -109,6 +113,17 @@ describe('the hand', () => {
 
     await advanceTime(GESTURE_DURATION);
     expect(containsPoint(getTargetRect(), getHintPosition())).toBe(true);
+  });
+
+  test('drags the answer in Match once it pulses', async () => {
+    await tapControl('Match');
+    for (const itemId of ['B', 'C', 'B']) {
+      await dropChoice(itemId);
+    }
+
+    await waitForHint();
+
+    expect(getHintPosition()).toEqual(matchPoint(getSlotCenter('A')));
   });
 
   test('drags at once from a Match choice that is tapped', async () => {

@@ -17,7 +17,7 @@ import { createObservable } from '../../services/observable';
 
 const WRONG_DROPS_BEFORE_HIGHLIGHT = 3;
 const NEXT_ROUND_DELAY = 2800;
-// The idle hint starts here whatever the answer is, so it does not reveal it.
+// Until the answer is highlighted, the idle hint starts here and reveals nothing.
 const MIDDLE_SLOT_INDEX = 1;
 
 function getPromptClips(round) {
@@ -102,12 +102,17 @@ export function useMatchActivity() {
     });
   };
 
+  const isAnswerHighlighted =
+    !isSolved && wrongDropCount >= WRONG_DROPS_BEFORE_HIGHLIGHT;
+  const hintStartIndex = isAnswerHighlighted
+    ? round.choiceIds.indexOf(round.targetId)
+    : hintSlotIndex;
+
   return {
     round,
     isSolved,
-    isAnswerHighlighted:
-      !isSolved && wrongDropCount >= WRONG_DROPS_BEFORE_HIGHLIGHT,
-    hintSlotIndex: isHintVisible ? hintSlotIndex : null,
+    isAnswerHighlighted,
+    hintSlotIndex: isHintVisible ? hintStartIndex : null,
     celebration,
     repeatPrompt,
     pickUpChoice,
