@@ -13,10 +13,13 @@ export function getActivityTotals(progress) {
   ];
 }
 
-/** Returns the activities played with a card's item, in either letter case. */
+// An entry without a star is a solved Match round or a card that was only opened.
+const isFinished = entry => entry.starred || entry.activity === 'match';
+
+/** Returns the activities finished with a card's item, in either letter case. */
 export function getPlayedActivities({ entries }, cardId) {
   const cardEntries = entries.filter(
-    entry => getCardId(entry.itemId) === cardId,
+    entry => getCardId(entry.itemId) === cardId && isFinished(entry),
   );
   return ACTIVITIES.filter(activity =>
     cardEntries.some(entry => entry.activity === activity),

@@ -16,6 +16,10 @@ export function createOpenedEntries(cardIds) {
   return createEntries(cardIds, { activity: 'look', starred: false });
 }
 
+export function createMatchedEntries(itemIds) {
+  return createEntries(itemIds, { activity: 'match', starred: false });
+}
+
 function createPaintingEntry(itemId, index) {
   const id = UUID_PREFIX + String(index).padStart(UUID_SUFFIX_LENGTH, '0');
   return { id, itemId, createdAt: TIMESTAMP, thumbnailFileName: `${id}.png` };

@@ -4,7 +4,11 @@ import { launchApp } from '../helpers/appLifecycle';
 import { getLabels, isHomeVisible } from '../helpers/screenQueries';
 import { setAppState } from '../helpers/system';
 import { openSettings, tapControl } from '../helpers/userActions';
-import { createOpenedEntries, createStarredEntries } from '../helpers/userData';
+import {
+  createMatchedEntries,
+  createOpenedEntries,
+  createStarredEntries,
+} from '../helpers/userData';
 
 async function openPage(label, userData) {
   await launchApp(userData);
@@ -57,6 +61,18 @@ describe('Progress', () => {
       'A: Traced, Painted',
       '3: Painted',
     ]);
+  });
+
+  test('does not list a card that was left early as listened to', async () => {
+    await openProgress({ entries: createOpenedEntries(['A']) });
+
+    expect(screen.getByLabelText('A: still to discover')).toBeOnTheScreen();
+  });
+
+  test('lists an item that was matched', async () => {
+    await openProgress({ entries: createMatchedEntries(['b']) });
+
+    expect(screen.getByLabelText('B: Matched')).toBeOnTheScreen();
   });
 
   test.each([
