@@ -174,6 +174,15 @@ describe('with stars and paintings', () => {
     expect(loadUserData(device).matchStars).toBe(4);
   });
 
+  test("opening another page cancels a screen reader's hold", async () => {
+    await activateWithScreenReader('Reset stars');
+
+    await activateWithScreenReader('Privacy and credits');
+    await advanceTime(3000);
+
+    expect(loadUserData(device).matchStars).toBe(4);
+  });
+
   test('a screen reader announces the result of a hold', async () => {
     AccessibilityInfo.announceForAccessibility.mockClear();
 
