@@ -62,6 +62,10 @@ test('the activity is not locked to one orientation', () => {
   );
 });
 
+test("the activity stays out of a phone's split screen", () => {
+  expect(activity.getAttribute('android:resizeableActivity')).toBe('false');
+});
+
 test.each(['orientation', 'screenSize', 'screenLayout', 'smallestScreenSize'])(
   'a change of %s does not restart the activity',
   configChange => {
